@@ -1,0 +1,57 @@
+const { transform } = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'iconsax-react-nativejs',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  '@formatjs',
+  '@fontsource',
+  'd3-',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+const roots = ['<rootDir>/src', '<rootDir>/test'];
+
+function createPlatformProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    roots,
+    testMatch,
+    transform: { ...transform, '\\.woff2$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns,
+    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.ts'],
+  };
+}
+
+module.exports = {
+  // The first render in a file transforms React Native when the cache is cold.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
+      roots,
+      testMatch: ['**/*.test.ts', '!**/*.platform.test.ts'],
+      transform,
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios', ['**/*.test.tsx', '**/*.platform.test.ts']),
+    createPlatformProject('android', ['**/*.platform.test.ts?(x)']),
+  ],
+};
