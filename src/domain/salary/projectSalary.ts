@@ -1,0 +1,24 @@
+import type { AttendanceMark } from '../../models/AttendanceDay';
+import { classifyDays } from '../attendance/classifyDays';
+import { getPayPeriod } from '../dates/payPeriods';
+import { calculateSalary } from './calculateSalary';
+import type { SalaryBreakdown } from './SalaryBreakdown';
+import type { SalaryInput } from './SalaryInput';
+
+/** The estimate at the period's end, if each remaining working day without a record is worked. */
+export function projectSalary(input: SalaryInput): SalaryBreakdown {
+  const period = getPayPeriod(input.month, input.payCycleStartDay);
+  if (input.today > period.end) return calculateSalary(input);
+
+  const assumedMarks = classifyDays(period, input.attendance, input.profile, input.today)
+    .filter(
+      (day) => day.date >= input.today && !day.record && !day.isOffDay && !day.isBeforeJoining,
+    )
+    .map(({ date }): AttendanceMark => ({ date, status: 'present', leaveType: null, otHours: 0 }));
+
+  return calculateSalary({
+    ...input,
+    today: period.end,
+    attendance: [...input.attendance, ...assumedMarks],
+  });
+}
