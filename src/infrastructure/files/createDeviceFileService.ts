@@ -1,0 +1,5 @@
+import type { FileService } from '../../services/FileService';
+
+export function createDeviceFileService(): FileService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderScheduler } from '../../services/ReminderScheduler';
+
+export function createDeviceReminderScheduler(): ReminderScheduler {
+  return { cancelAll: () => Promise.resolve() };
+}

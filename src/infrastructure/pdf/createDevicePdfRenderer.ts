@@ -1,0 +1,5 @@
+import type { PdfRenderer } from '../../services/PdfRenderer';
+
+export function createDevicePdfRenderer(): PdfRenderer {
+  return {};
+}

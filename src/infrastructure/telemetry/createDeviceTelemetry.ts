@@ -1,0 +1,5 @@
+import type { Telemetry } from '../../services/Telemetry';
+
+export function createDeviceTelemetry(): Telemetry {
+  return { track: () => undefined, recordError: () => undefined };
+}

@@ -1,0 +1,37 @@
+import { getMonthRange, shiftMonth } from '../../domain/dates/isoMonths';
+import type { PayMonthRecords } from '../../domain/salary/summarizePayMonth';
+import type { Expense } from '../../models/Expense';
+import type { IsoMonth, MinorUnits } from '../../models/fieldSchemas';
+import type { IncomeEntry } from '../../models/IncomeEntry';
+import type { Tables } from '../../services/Repository';
+import { readPayMonths } from './readPayMonths';
+
+const TREND_MONTH_COUNT = 6;
+
+/** One month's expenses, and what the chart needs about the six months that end with it. */
+export interface ExpenseMonthRecords {
+  month: IsoMonth;
+  expenses: Expense[];
+  expenseTotals: Record<IsoMonth, MinorUnits>;
+  incomeEntries: IncomeEntry[];
+  payMonths: PayMonthRecords[];
+}
+
+export async function readExpenseMonth(
+  tables: Tables,
+  month: IsoMonth,
+  payCycleStartDay: number,
+): Promise<ExpenseMonthRecords> {
+  const firstMonth = shiftMonth(month, 1 - TREND_MONTH_COUNT);
+  const { start, end } = getMonthRange(month);
+  return {
+    month,
+    expenses: await tables.expenses.listBetween(start, end),
+    expenseTotals: await tables.expenses.sumByMonth({
+      start: getMonthRange(firstMonth).start,
+      end,
+    }),
+    incomeEntries: await tables.income.listBetween(firstMonth, month),
+    payMonths: await readPayMonths(tables, firstMonth, month, payCycleStartDay),
+  };
+}
