@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Touchable } from '../controls/Touchable';
+import { ForwardChevron } from '../graphics/chevrons';
+import { getRowLabel, RowContent, type RowContentProps } from './RowContent';
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => void;
+  /** Replaces the chevron of a pressable row; null removes it. It must not be a control. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({ onPress, trailing, ...content }: ListRowProps) {
+  const { colors } = useTheme();
+  if (!onPress) {
+    return (
+      <View accessible aria-label={getRowLabel(content)}>
+        <RowContent {...content}>{trailing}</RowContent>
+      </View>
+    );
+  }
+  return (
+    <Touchable label={getRowLabel(content)} onPress={onPress}>
+      <RowContent {...content}>
+        {trailing === undefined ? (
+          <ForwardChevron size={16} color={colors.textSecondary} />
+        ) : (
+          trailing
+        )}
+      </RowContent>
+    </Touchable>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from './ConfirmSheet';
+
+export function DiscardSheet({ onDiscard }: { onDiscard: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      isDestructive
+      onConfirm={onDiscard}
+    />
+  );
+}

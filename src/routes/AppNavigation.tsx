@@ -1,0 +1,24 @@
+import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useDirectionSync } from '../hooks/useDirectionSync';
+import { useReminderSync } from '../hooks/useReminderSync';
+import { useLocalization } from '../i18n/LocalizationProvider';
+import { useTheme } from '../theme/ThemeProvider';
+import { RootStack } from './RootStack';
+
+const Navigation = createStaticNavigation(RootStack);
+
+/** Mounted once the stored configuration has loaded. */
+export function AppNavigation() {
+  const { direction } = useLocalization();
+  const { colorScheme, colors } = useTheme();
+  useDirectionSync();
+  useReminderSync();
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colorScheme, colors]);
+
+  return <Navigation direction={direction} theme={navigationTheme} />;
+}

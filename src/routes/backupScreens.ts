@@ -1,0 +1,5 @@
+import { BackupScreen } from '../pages/backup/BackupScreen';
+
+export const backupScreens = {
+  Backup: BackupScreen,
+};

@@ -1,0 +1,5 @@
+import { ReportPreviewScreen } from '../pages/reports/ReportPreviewScreen';
+
+export const reportScreens = {
+  ReportPreview: ReportPreviewScreen,
+};

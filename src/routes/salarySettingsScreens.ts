@@ -1,0 +1,7 @@
+import { SalarySettingsScreen } from '../pages/salarySettings/SalarySettingsScreen';
+import { EmployerRulesScreen } from '../pages/salarySettings/EmployerRulesScreen';
+
+export const salarySettingsScreens = {
+  SalarySettings: SalarySettingsScreen,
+  EmployerRules: EmployerRulesScreen,
+};
