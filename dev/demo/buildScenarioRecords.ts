@@ -1,0 +1,67 @@
+import { getWeekday, shiftDate } from '../../src/domain/dates/isoDates';
+import { getMonthOfDate } from '../../src/domain/dates/isoMonths';
+import { createLocalization } from '../../src/i18n/createLocalization';
+import { listStarterCategories } from '../../src/i18n/listStarterCategories';
+import type { AppRecords } from '../../src/models/AppRecords';
+import { DEFAULT_APP_SETTINGS } from '../../src/models/AppSettings';
+import type { IsoDate } from '../../src/models/fieldSchemas';
+import type { Language } from '../../src/models/Language';
+import { buildExtremeRecords } from './buildExtremeRecords';
+import { buildDemoRevision, generateHistory } from './generateHistory';
+
+export const SCENARIOS = ['skipped', 'empty', 'demo', 'extreme', 'year', 'large'] as const;
+
+function buildEmptyRecords(language: Language): AppRecords {
+  const settings = { ...DEFAULT_APP_SETTINGS, language };
+  const { t } = createLocalization({ ...settings, regionCode: null, firstWeekday: 1 });
+  const categories = listStarterCategories(t);
+  return {
+    settings,
+    categories,
+    reminder: null,
+    revisions: [],
+    attendance: [],
+    adjustments: [],
+    payslips: [],
+    expenses: [],
+    income: [],
+  };
+}
+
+/** Sundays have no record, and one recent day is left unmarked. */
+function generateDemoHistory(today: IsoDate, expensesPerMonth: number) {
+  const history = generateHistory({ today, monthCount: 7, expensesPerMonth });
+  const unmarkedDate = shiftDate(today, -2);
+  const attendance = history.attendance.filter(
+    ({ date }) => getWeekday(date) !== 0 && date !== unmarkedDate,
+  );
+  return { ...history, attendance };
+}
+
+export function buildScenarioRecords(
+  scenario: (typeof SCENARIOS)[number],
+  today: IsoDate,
+  language: Language = 'en',
+): AppRecords {
+  const emptyRecords = buildEmptyRecords(language);
+  switch (scenario) {
+    case 'skipped':
+      return emptyRecords;
+    case 'empty':
+      return { ...emptyRecords, revisions: [buildDemoRevision(getMonthOfDate(today), 30_000_00)] };
+    case 'demo':
+      return { ...emptyRecords, ...generateDemoHistory(today, 30) };
+    case 'extreme':
+      return buildExtremeRecords({ ...emptyRecords, ...generateDemoHistory(today, 60) }, today);
+    case 'year':
+      return {
+        ...emptyRecords,
+        ...generateHistory({ today, monthCount: 12, expensesPerMonth: 167 }),
+      };
+    case 'large':
+      return {
+        ...emptyRecords,
+        ...generateHistory({ today, monthCount: 120, expensesPerMonth: 167 }),
+      };
+  }
+}

@@ -1,0 +1,44 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../../src/App';
+import type { AppServices } from '../../src/services/AppServices';
+import { browserDateTimePicker } from '../standIns/browserDateTimePicker';
+import { createBrowserFileService } from '../standIns/createBrowserFileService';
+import { createBrowserLayoutDirection } from '../standIns/createBrowserLayoutDirection';
+import { createBrowserPdfRenderer } from '../standIns/createBrowserPdfRenderer';
+import { createPreviewClock } from '../standIns/createPreviewClock';
+import { createSimulatedReminders } from '../standIns/createSimulatedReminders';
+import { defineMissingNativeApis } from '../standIns/defineMissingNativeApis';
+import { injectRepositoryFailure } from './injectRepositoryFailure';
+import { PhoneFrame } from './PhoneFrame';
+import { preventClippedViewScrolling } from './preventClippedViewScrolling';
+import { readPreviewOptions, removeSeedParameters } from './previewOptions';
+import { seedPreview } from './seedPreview';
+
+export async function startPreview(deviceServices: AppServices): Promise<void> {
+  const options = readPreviewOptions();
+  const clock = createPreviewClock(options.today);
+  defineMissingNativeApis();
+  preventClippedViewScrolling();
+  await seedPreview({ ...deviceServices, clock }, options);
+  removeSeedParameters();
+
+  const { reminderScheduler, ReminderSimulator } = createSimulatedReminders(options);
+  const services: AppServices = {
+    ...deviceServices,
+    clock,
+    repository: injectRepositoryFailure(deviceServices.repository, options.fail),
+    deviceSettings: { ...deviceServices.deviceSettings, applyAppearance: () => undefined },
+    layoutDirection: createBrowserLayoutDirection(options.language),
+    dateTimePicker: browserDateTimePicker,
+    fileService: createBrowserFileService(options),
+    pdfRenderer: createBrowserPdfRenderer(options),
+    reminderScheduler,
+  };
+
+  registerRootComponent(() => (
+    <PhoneFrame>
+      <App services={services} />
+      <ReminderSimulator services={services} />
+    </PhoneFrame>
+  ));
+}
