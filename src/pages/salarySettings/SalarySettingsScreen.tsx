@@ -1,7 +1,13 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
+import type { IsoMonth } from '../../models/fieldSchemas';
 
-export function SalarySettingsScreen() {
+type SalarySettingsScreenProps = StaticScreenProps<
+  { month?: IsoMonth; section?: 'leave' | 'contributions' | 'components' } | undefined
+>;
+
+export function SalarySettingsScreen({ route }: SalarySettingsScreenProps) {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  return <Screen title={t('common.appName')} overline={route.params?.month} />;
 }
