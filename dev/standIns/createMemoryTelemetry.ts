@@ -1,5 +1,25 @@
 import type { Telemetry } from '../../src/services/Telemetry';
 
+/** Records events in memory and sends nothing. A debugger shows them as `telemetryEvents`. */
 export function createMemoryTelemetry(): Telemetry {
-  return { track: () => undefined, recordError: (error) => console.warn(error) };
+  const events: object[] = [];
+  let isOptedOut = false;
+  Object.assign(globalThis, { telemetryEvents: events });
+
+  function clearQueue() {
+    events.length = 0;
+    return Promise.resolve();
+  }
+
+  return {
+    track(name: string, props?: object) {
+      if (!isOptedOut) events.push({ name, ...props });
+    },
+    recordError: (error) => console.warn(error),
+    async setEnabled(isEnabled) {
+      isOptedOut = !isEnabled;
+      if (isOptedOut) await clearQueue();
+    },
+    clearQueue,
+  };
 }

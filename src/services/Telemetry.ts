@@ -20,10 +20,43 @@ export type TelemetryAction =
   | 'file_saved'
   | 'file_shared'
   | 'reminder_saved'
+  | 'reminder_answered'
   | 'backup_created'
   | 'backup_restored';
 
+/** The route names. A route that is missing here is not reported. */
+export const SCREEN_NAMES = [
+  'Welcome',
+  'Setup',
+  'Home',
+  'Calendar',
+  'Salary',
+  'Reports',
+  'Settings',
+  'PayslipCheck',
+  'SalarySettings',
+  'EmployerRules',
+  'Expenses',
+  'Categories',
+  'ReportPreview',
+  'Reminders',
+  'Backup',
+  'About',
+] as const;
+
+export type ScreenName = (typeof SCREEN_NAMES)[number];
+
+/** Every name comes from a closed set, so no parameter can carry a value from a record. */
 export interface Telemetry {
   track(name: TelemetryAction): void;
+  track(name: 'screen_viewed', props: { screen: ScreenName }): void;
+  /** Keeps the type and stack frames of `error`, and drops its message. */
   recordError(error: unknown): void;
+  /**
+   * Applies the user's stored choice. Nothing is queued or sent before the first call, and `false`
+   * also clears the queue.
+   */
+  setEnabled(isEnabled: boolean): Promise<void>;
+  /** Aborts the request in flight, and deletes every unsent event. */
+  clearQueue(): Promise<void>;
 }

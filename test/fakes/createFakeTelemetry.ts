@@ -1,10 +1,18 @@
+/** Records every call, whatever the user's choice. `clearQueue` empties `events` and `errors`. */
 export function createFakeTelemetry() {
-  const events = [];
-  const errors = [];
-  return {
-    events,
-    errors,
-    track: (name) => events.push({ name }),
-    recordError: (error) => errors.push(error),
+  const telemetry = {
+    events: [],
+    errors: [],
+    isEnabled: null,
+    track: (name, props) => telemetry.events.push({ name, ...props }),
+    recordError: (error) => telemetry.errors.push(error),
+    async setEnabled(isEnabled) {
+      telemetry.isEnabled = isEnabled;
+    },
+    async clearQueue() {
+      telemetry.events.length = 0;
+      telemetry.errors.length = 0;
+    },
   };
+  return telemetry;
 }
