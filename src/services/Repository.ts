@@ -1,4 +1,5 @@
 import type { Adjustment } from '../models/Adjustment';
+import type { AppRecords } from '../models/AppRecords';
 import type { AppSettings } from '../models/AppSettings';
 import type { AttendanceDay } from '../models/AttendanceDay';
 import type { Category } from '../models/Category';
@@ -49,6 +50,17 @@ export interface NotificationResponseTable {
   clear(): Promise<void>;
 }
 
+/** The records that the last restore replaced. */
+export interface RestoreSnapshot {
+  restoredAt: string;
+  records: AppRecords;
+}
+
+export interface RestoreSnapshotTable extends SingletonTable<RestoreSnapshot> {
+  /** Does not read the snapshot's records. */
+  getRestoredAt(): Promise<string | null>;
+}
+
 export interface Tables {
   revisions: Table<SalaryRevision, IsoDate>;
   attendance: DatedTable<AttendanceDay, IsoDate>;
@@ -60,6 +72,7 @@ export interface Tables {
   reminder: SingletonTable<ReminderSetting>;
   settings: SingletonTable<AppSettings>;
   notificationResponses: NotificationResponseTable;
+  restoreSnapshot: RestoreSnapshotTable;
 }
 
 /**

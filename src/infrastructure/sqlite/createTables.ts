@@ -5,7 +5,13 @@ import { categorySchema } from '../../models/Category';
 import { incomeEntrySchema } from '../../models/IncomeEntry';
 import { payslipSchema } from '../../models/Payslip';
 import { reminderSettingSchema } from '../../models/ReminderSetting';
-import type { NotificationResponseTable, SingletonTable, Tables } from '../../services/Repository';
+import type {
+  NotificationResponseTable,
+  RestoreSnapshot,
+  RestoreSnapshotTable,
+  SingletonTable,
+  Tables,
+} from '../../services/Repository';
 import { createRevisionTable } from './createRevisionTable';
 import type { SqlConnection } from './SqlConnection';
 import { SqlDatedTable } from './SqlDatedTable';
@@ -36,6 +42,21 @@ function createNotificationResponseTable(connection: SqlConnection): Notificatio
       return changes > 0;
     },
     clear: () => connection.execAsync('DELETE FROM notification_responses'),
+  };
+}
+
+function createRestoreSnapshotTable(connection: SqlConnection): RestoreSnapshotTable {
+  return {
+    ...createSingletonTable<RestoreSnapshot>(connection, {
+      name: 'restore_snapshot',
+      columns: ['restoredAt', 'records'],
+      jsonColumns: ['records'],
+    }),
+    async getRestoredAt() {
+      const source = 'SELECT restoredAt FROM restore_snapshot';
+      const [row] = await connection.getAllAsync<{ restoredAt: string }>(source, []);
+      return row?.restoredAt ?? null;
+    },
   };
 }
 
@@ -81,5 +102,6 @@ export function createTables(connection: SqlConnection): Tables {
       booleanColumns: ['analyticsEnabled'],
     }),
     notificationResponses: createNotificationResponseTable(connection),
+    restoreSnapshot: createRestoreSnapshotTable(connection),
   };
 }

@@ -1,6 +1,7 @@
 /**
  * Entry n takes the database from `user_version` n to n + 1. A released entry never changes.
- * Columns are named after the models' fields, and amounts are minor units.
+ * Columns are named after the models' fields, and amounts are minor units. An entry that changes
+ * a model must also convert or delete the JSON copy of the records in `restore_snapshot`.
  */
 export const MIGRATIONS = [
   `
@@ -120,5 +121,11 @@ export const MIGRATIONS = [
   ) STRICT;
 
   CREATE TABLE notification_responses (key TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE restore_snapshot (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    restoredAt TEXT NOT NULL,
+    records TEXT NOT NULL
+  ) STRICT;
   `,
 ];
