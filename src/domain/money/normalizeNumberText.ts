@@ -1,3 +1,6 @@
+/** Unlike `.` and `,`, it never groups thousands. */
+export const ARABIC_DECIMAL_SEPARATOR = '٫';
+
 /** Arabic-Indic, Persian and Devanagari. */
 const DIGIT_SETS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
 const NON_LATIN_DIGIT = new RegExp(`[${DIGIT_SETS}]`, 'g');
@@ -12,7 +15,7 @@ export function normalizeNumberText(text: string): string {
     .normalize('NFKC')
     .replace(INVISIBLE_MARK, '')
     .replace(NON_LATIN_DIGIT, (digit) => String(DIGIT_SETS.indexOf(digit) % 10))
-    .replace(/٫/g, '.')
+    .replaceAll(ARABIC_DECIMAL_SEPARATOR, '.')
     .replace(/،/g, ',')
     .replace(/[\s٬'’]+/g, ' ')
     .trim();

@@ -1,5 +1,5 @@
 import { getNumberConventions } from './getNumberConventions';
-import { normalizeNumberText } from './normalizeNumberText';
+import { ARABIC_DECIMAL_SEPARATOR, normalizeNumberText } from './normalizeNumberText';
 
 export type NumberError =
   | 'empty'
@@ -66,7 +66,7 @@ export function parseHundredths(
   if (/[^\d., ]/.test(numberText)) return reject('notANumber');
 
   const separator = LOCALE_DEPENDENT_NUMBER.exec(numberText)?.[1];
-  if (separator === undefined)
+  if (separator === undefined || text.includes(ARABIC_DECIMAL_SEPARATOR))
     return combineParts(...splitAtDecimalSeparator(numberText), maxHundredths);
 
   const { groupSeparator, decimalSeparator } = getNumberConventions(locale);
