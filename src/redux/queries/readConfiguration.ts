@@ -6,6 +6,7 @@ import type { Flags } from '../../models/Flags';
 import type { ReminderSetting } from '../../models/ReminderSetting';
 import type { SalaryRevision } from '../../models/SalaryRevision';
 import type { Tables } from '../../services/Repository';
+import { readBackupStatus, type BackupStatus } from './readBackupStatus';
 
 /** The data that belongs to no month. It is always loaded. */
 export interface Configuration {
@@ -15,6 +16,7 @@ export interface Configuration {
   revisions: SalaryRevision[];
   categories: Category[];
   reminder: ReminderSetting | null;
+  backupStatus: BackupStatus;
 }
 
 export async function readConfiguration(
@@ -33,5 +35,6 @@ export async function readConfiguration(
     revisions: await tables.revisions.listAll(),
     categories: await tables.categories.listAll(),
     reminder: await tables.reminder.get(),
+    backupStatus: await readBackupStatus(tables),
   };
 }
