@@ -3,8 +3,11 @@ import { App } from '../src/App';
 import { createTestServices } from './createTestServices';
 import { flushAsyncWork } from './userActions';
 
+afterEach(() => jest.useRealTimers());
+
 /** Starts the app on existing services, as a relaunch does. */
 export async function launchApp(services) {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   render(<App services={services} />);
   await flushAsyncWork();
 }

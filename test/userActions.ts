@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ANIMATION_DURATION_MS } from '../src/theme/metrics';
 
-/** The fakes settle in microtasks, so one turn of the event loop ends every write and reload. */
+/** Ends pending writes, reloads and transitions. `launchApp` has installed fake timers. */
 export function flushAsyncWork() {
-  return act(() => new Promise((resolve) => setTimeout(resolve)));
+  return act(() => jest.advanceTimersByTimeAsync(ANIMATION_DURATION_MS));
 }
 
 export async function pressControl(role, name) {
