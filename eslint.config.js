@@ -66,6 +66,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['**/*.mts'], extends: [typescriptEslint.configs.recommended] },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

@@ -1,6 +1,6 @@
 import { useFormik, type FormikValues } from 'formik';
 import type { TFunction } from 'i18next';
-import { useRef } from 'react';
+import { useRef, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import type * as z from 'zod';
@@ -8,6 +8,8 @@ import type * as z from 'zod';
 interface SchemaFormOptions<Values, Output> {
   /** A flat object: one key for each field. */
   initialValues: Values;
+  /** Resets the form when `initialValues` change. */
+  enableReinitialize?: boolean;
   schema: z.ZodType<Output>;
   /** Returns whether the values were saved. If not, the form keeps them for another try. */
   onSubmit: (output: Output) => Promise<boolean> | boolean;
@@ -26,7 +28,10 @@ export interface SchemaForm<Values> {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
-  setValue: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void;
+  setValue: <Name extends keyof Values & string>(
+    name: Name,
+    value: SetStateAction<Values[Name]>,
+  ) => void;
   /** The field's error, once the user has left the field or tried to submit. */
   getError: (name: keyof Values & string) => string | undefined;
   bindTextField: (name: keyof Values & string) => TextFieldBinding;
@@ -45,6 +50,7 @@ function translateIssue(issue: z.core.$ZodRawIssue, t: TFunction): string {
 /** A Formik form that a zod schema validates and converts. */
 export function useSchemaForm<Values extends FormikValues, Output>({
   initialValues,
+  enableReinitialize = false,
   schema,
   onSubmit,
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values> {
@@ -61,6 +67,7 @@ export function useSchemaForm<Values extends FormikValues, Output>({
 
   const formik = useFormik<Values>({
     initialValues,
+    enableReinitialize,
     validate: validateValues,
     onSubmit: async (values) => {
       const isSaved = await onSubmit(schema.parse(values));

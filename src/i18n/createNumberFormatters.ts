@@ -23,6 +23,8 @@ export interface NumberFormatters {
   formatAmountInput: (amount: MinorUnits | null) => string;
   /** For days, hours, percentages and counts. */
   formatNumber: (value: number) => string;
+  /** A difference in days or hours, with its sign. */
+  formatSignedNumber: (value: number) => string;
 }
 
 // Grouping is explicit because it follows the currency, and en-IN data varies between phones.
@@ -78,6 +80,12 @@ export function createNumberFormatters(
       : { leading: sign + currency + symbolGap + whole, fraction, trailing: '' };
   }
 
+  function formatNumber(value: number): string {
+    const [whole = '', fraction] = String(value).split('.');
+    const groupedWhole = whole.replace(groupBoundary, groupSeparator);
+    return fraction ? groupedWhole + decimalSeparator + fraction : groupedWhole;
+  }
+
   return {
     formatMoneyParts,
     formatMoney(amount, options) {
@@ -89,10 +97,10 @@ export function createNumberFormatters(
       const { whole, fraction } = formatDigits(amount, 'auto');
       return whole + fraction;
     },
-    formatNumber(value) {
-      const [whole = '', fraction] = String(value).split('.');
-      const groupedWhole = whole.replace(groupBoundary, groupSeparator);
-      return fraction ? groupedWhole + decimalSeparator + fraction : groupedWhole;
+    formatNumber,
+    formatSignedNumber(value) {
+      const text = getSign(value, true) + formatNumber(Math.abs(value));
+      return direction === 'rtl' ? LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text;
     },
   };
 }

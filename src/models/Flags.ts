@@ -8,6 +8,8 @@ export const flagsSchema = z.object({
   analyticsOptedOut: z.boolean().optional(),
   /** The last restore or Delete All Data. Notifications delivered earlier write nothing. */
   dataResetAt: timestampSchema.optional(),
+  /** Notification permission was denied or revoked. Android reports the same before it has asked. */
+  notificationsBlocked: z.boolean().optional(),
   backupSavedAt: timestampSchema.optional(),
   backupPromptDismissedAt: timestampSchema.optional(),
   /** The direction for which the app has already restarted, which prevents a restart loop. */

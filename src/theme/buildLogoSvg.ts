@@ -18,7 +18,7 @@ export function buildLogoSvg({
   background = BRAND_COLORS.logoBackground,
   cornerRadius = 26,
   sunColor = BRAND_COLORS.accent,
-  rayColor = '#FFD9A8',
+  rayColor = BRAND_COLORS.onDarkCream,
   scale = 1,
 }: LogoOptions = {}): string {
   const rays = Array.from({ length: RAY_COUNT }, (_, index) => {

@@ -15,6 +15,8 @@ export const BRAND_COLORS = {
   onDark: '#FFFFFF',
   onDarkSecondary: '#D6CFC9',
   onDarkAccent: '#FFA64D',
+  onDarkCream: '#FFD9A8',
+  onDarkMint: '#6EE7B7',
   onDarkOverlay: 'rgba(255, 255, 255, 0.14)',
   heroGradient: ['#3A2E28', '#1F1916'],
   heroGlow: '#EA7600',

@@ -1,84 +1,18 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme } from '../../theme/ThemeProvider';
-import { SheetContext } from '../sheets/sheetContexts';
-import { AppText } from '../text/AppText';
-import { Field, type FieldProps } from './Field';
-import { useFieldBoxStyles } from './useFieldBoxStyles';
+import { Field } from './Field';
+import { InputBox, type InputBoxProps } from './InputBox';
 
-export interface TextFieldProps
-  extends FieldProps, Omit<TextInputProps, 'style' | 'maxLength' | 'onFocus'> {
-  ref?: (input: TextInput | null | undefined) => void;
-  value: string;
-  prefix?: string;
-  suffix?: string;
+export interface TextFieldProps extends InputBoxProps {
   /** Shows a counter. Longer text is kept, so that a paste loses nothing, and the form refuses it. */
   characterLimit?: number;
 }
 
-export function TextField({
-  label,
-  hint,
-  error,
-  prefix,
-  suffix,
-  characterLimit,
-  onBlur,
-  ...inputProps
-}: TextFieldProps) {
-  const { colors, typography, isRtl } = useTheme();
-  const boxStyles = useFieldBoxStyles();
-  const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own kind of input.
-  const Input = use(SheetContext) ? BottomSheetTextInput : TextInput;
-  // iOS misaligns a single-line input that has a `lineHeight`.
-  const { lineHeight, ...font } = typography.bodyStrong;
-  const counter = characterLimit ? `${inputProps.value.length}/${characterLimit}` : undefined;
+export function TextField({ characterLimit, ...inputProps }: TextFieldProps) {
+  const { label, hint, error, value } = inputProps;
+  const counter = characterLimit ? `${value.length}/${characterLimit}` : undefined;
 
   return (
     <Field label={label} hint={hint} error={error} counter={counter}>
-      <View
-        style={[
-          boxStyles.box,
-          isFocused && boxStyles.focused,
-          error !== undefined && boxStyles.invalid,
-        ]}
-      >
-        {prefix !== undefined && <AppText variant="bodyStrong">{prefix}</AppText>}
-        <Input
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.accent}
-          {...inputProps}
-          onFocus={() => setIsFocused(true)}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          // Unlike Text, TextInput does not swap `left` and `right` in a right-to-left layout.
-          style={[font, styles.input, { color: colors.text, textAlign: isRtl ? 'right' : 'left' }]}
-        />
-        {suffix !== undefined && (
-          <AppText variant="caption" isSecondary>
-            {suffix}
-          </AppText>
-        )}
-      </View>
+      <InputBox {...inputProps} />
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  // The box's border shows focus, so the input has no outline of its own.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    paddingHorizontal: 0,
-    paddingVertical: 12,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-});

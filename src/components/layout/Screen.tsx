@@ -16,6 +16,7 @@ export function Screen({
   pinnedContent,
   hasCustomBody,
   footer,
+  scrollRef,
   children,
   ...headerProps
 }: ScreenProps) {
@@ -25,7 +26,13 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         {pinnedContent}
       </View>
-      {hasCustomBody ? children : <ScreenBody footer={footer}>{children}</ScreenBody>}
+      {hasCustomBody ? (
+        children
+      ) : (
+        <ScreenBody footer={footer} scrollRef={scrollRef}>
+          {children}
+        </ScreenBody>
+      )}
     </ScreenBackground>
   );
 }

@@ -1,7 +1,11 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../../theme/defineStyles';
 import { SPACING } from '../../theme/metrics';
@@ -9,13 +13,14 @@ import { SPACING } from '../../theme/metrics';
 export interface ScreenBodyProps extends PropsWithChildren {
   /** The main action. It stays below the content, and above the keyboard and the tab bar. */
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Keeps the rest of a focused field, and its error, in view below the caret. */
 const FOCUSED_FIELD_CLEARANCE = 56;
 
 /** Scrolling content that stays clear of the keyboard, the tab bar and the home indicator. */
-export function ScreenBody({ footer, children }: ScreenBodyProps) {
+export function ScreenBody({ footer, scrollRef, children }: ScreenBodyProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = use(TabBarLayoutContext)?.height ?? insets.bottom;
@@ -24,6 +29,7 @@ export function ScreenBody({ footer, children }: ScreenBodyProps) {
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
