@@ -22,7 +22,7 @@ export async function startPreview(deviceServices: AppServices): Promise<void> {
   await seedPreview({ ...deviceServices, clock }, options);
   removeSeedParameters();
 
-  const { reminderScheduler, ReminderSimulator } = createSimulatedReminders(options);
+  const { reminderScheduler, ReminderSimulator } = createSimulatedReminders(options, clock);
   const services: AppServices = {
     ...deviceServices,
     clock,

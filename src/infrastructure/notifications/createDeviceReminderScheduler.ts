@@ -1,5 +1,105 @@
-import type { ReminderScheduler } from '../../services/ReminderScheduler';
+import { Mutex } from 'async-mutex';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { listWeekdays } from '../../domain/dates/isoDates';
+import { getReminderId } from '../../domain/reminders/reminderIds';
+import { parseTime } from '../../domain/reminders/reminderTimes';
+import { REMINDER_STATUSES } from '../../models/ReminderAnswer';
+import type { ReminderSetting } from '../../models/ReminderSetting';
+import type { ReminderContent, ReminderScheduler } from '../../services/ReminderScheduler';
+import { createAnswerEmitter } from './createAnswerEmitter';
 
+const CHANNEL_ID = 'reminders';
+const CATEGORY_ID = 'attendance';
+const ANDROID_12_API_LEVEL = 31;
+
+async function registerChannel({ channelName }: ReminderContent): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: channelName,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function registerCategory({ actionLabels }: ReminderContent): Promise<void> {
+  await Notifications.setNotificationCategoryAsync(
+    CATEGORY_ID,
+    REMINDER_STATUSES.map((status) => ({
+      identifier: status,
+      buttonTitle: actionLabels[status],
+      // iOS may run no JavaScript for a background action, so the app opens to write it.
+      options: { opensAppToForeground: Platform.OS === 'ios' },
+    })),
+  );
+}
+
+/** An Android user can switch off the channel and leave the app's permission granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function hasPermission(): Promise<boolean> {
+  // On Android, `granted` stays true when the user switches the app's notifications off.
+  const { status } = await Notifications.getPermissionsAsync();
+  return status === Notifications.PermissionStatus.GRANTED && !(await isChannelBlocked());
+}
+
+async function requestPermission(content: ReminderContent): Promise<boolean> {
+  // Android 13 shows its prompt only for an app that has a channel.
+  await registerChannel(content);
+  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  return hasPermission();
+}
+
+async function replaceSchedule(reminder: ReminderSetting, content: ReminderContent): Promise<void> {
+  const { title, body } = content;
+  await registerChannel(content);
+  await registerCategory(content);
+
+  for (const weekday of listWeekdays(0)) {
+    const identifier = getReminderId(weekday);
+    if (!reminder.weekdays.includes(weekday)) {
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+      continue;
+    }
+    // A request replaces the one that has its identifier.
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title, body, sound: true, categoryIdentifier: CATEGORY_ID },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
+        channelId: CHANNEL_ID,
+        // expo-notifications numbers weekdays from 1, Sunday first.
+        weekday: weekday + 1,
+        ...parseTime(reminder.time),
+      },
+    });
+  }
+}
+
+async function cancelAll(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+/** Calls run one at a time, so that two schedules never interleave and the later one wins. */
 export function createDeviceReminderScheduler(): ReminderScheduler {
-  return { cancelAll: () => Promise.resolve() };
+  const mutex = new Mutex();
+  const hasExactAlarmSetting =
+    Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
+
+  return {
+    answerEmitter: createAnswerEmitter(),
+    hasPermission: () => mutex.runExclusive(hasPermission),
+    requestPermission: (content) => mutex.runExclusive(() => requestPermission(content)),
+    schedule: (reminder, content) => mutex.runExclusive(() => replaceSchedule(reminder, content)),
+    cancelAll: () => mutex.runExclusive(cancelAll),
+    dismiss: (notificationId) => Notifications.dismissNotificationAsync(notificationId),
+    openSystemSettings: () => Linking.openSettings(),
+    openExactAlarmSettings: hasExactAlarmSetting
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+      : null,
+  };
 }

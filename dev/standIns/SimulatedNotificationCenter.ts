@@ -1,0 +1,66 @@
+import { getReminderId } from '../../src/domain/reminders/reminderIds';
+import { findNextReminder } from '../../src/domain/reminders/reminderTimes';
+import type { ReminderSetting } from '../../src/models/ReminderSetting';
+import type { Clock } from '../../src/services/Clock';
+import type { ReminderContent } from '../../src/services/ReminderScheduler';
+
+/** In the shape that expo-notifications delivers. */
+interface SimulatedNotification {
+  date: number;
+  request: { identifier: string; content: ReminderContent };
+}
+
+interface NotificationCenterState {
+  /** Null while nothing is scheduled. */
+  scheduledContent: ReminderContent | null;
+  notification: SimulatedNotification | null;
+}
+
+/** The system's part of a reminder: it holds the schedule and delivers notifications. */
+export class SimulatedNotificationCenter {
+  private state: NotificationCenterState = { scheduledContent: null, notification: null };
+  private readonly listeners = new Set<() => void>();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly clock: Clock) {}
+
+  readonly getState = () => this.state;
+
+  readonly subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Stops the timer of the previous schedule. */
+  setScheduledContent(scheduledContent: ReminderContent | null): void {
+    clearTimeout(this.timer);
+    this.updateState({ scheduledContent });
+  }
+
+  startTimer(reminder: ReminderSetting): void {
+    const now = this.clock.getNow();
+    const nextReminder = findNextReminder(reminder, now);
+    if (!nextReminder) return;
+    this.timer = setTimeout(() => {
+      this.deliverNotification();
+      this.startTimer(reminder);
+    }, nextReminder.getTime() - now.getTime());
+  }
+
+  deliverNotification(): void {
+    const content = this.state.scheduledContent;
+    if (!content) return;
+    const now = this.clock.getNow();
+    const request = { identifier: getReminderId(now.getDay()), content };
+    this.updateState({ notification: { date: now.getTime(), request } });
+  }
+
+  dismissNotification(): void {
+    this.updateState({ notification: null });
+  }
+
+  private updateState(changes: Partial<NotificationCenterState>): void {
+    this.state = { ...this.state, ...changes };
+    for (const listener of this.listeners) listener();
+  }
+}
