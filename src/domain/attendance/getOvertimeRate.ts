@@ -1,0 +1,12 @@
+import type { MinorUnits } from '../../models/fieldSchemas';
+import type { SalaryProfile } from '../../models/SalaryProfile';
+import { isOffDayOrHoliday } from '../salary/calculateOvertimeLines';
+import type { ClassifiedDay } from './classifyDays';
+
+/** The hourly rate of the overtime on `day`. */
+export function getOvertimeRate(
+  { otRatePerHour, offDayOtRatePerHour }: SalaryProfile,
+  day: Pick<ClassifiedDay, 'isOffDay' | 'record'>,
+): MinorUnits {
+  return isOffDayOrHoliday(day) ? (offDayOtRatePerHour ?? otRatePerHour) : otRatePerHour;
+}
