@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { IsoDate } from '../../models/fieldSchemas';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectCurrentMonth } from '../../redux/selectors/payMonthSelectors';
+import { changeSelectedMonth } from '../../redux/thunks/viewThunks';
+
+/** Opens a tab on the pay month that Home shows, whichever month the tab was left on. */
+export function useCurrentMonthLinks() {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const currentMonth = useAppSelector(selectCurrentMonth);
+
+  function openSalary() {
+    void dispatch(changeSelectedMonth(currentMonth));
+    navigation.navigate('Tabs', { screen: 'Salary' });
+  }
+
+  function openCalendar(selectedDates?: IsoDate[]) {
+    void dispatch(changeSelectedMonth(currentMonth));
+    navigation.navigate('Tabs', { screen: 'Calendar', params: selectedDates && { selectedDates } });
+  }
+
+  return { openSalary, openCalendar };
+}
