@@ -9,7 +9,7 @@ import type { Language } from '../../src/models/Language';
 import { buildExtremeRecords } from './buildExtremeRecords';
 import { buildDemoRevision, generateHistory } from './generateHistory';
 
-export const SCENARIOS = ['skipped', 'empty', 'demo', 'extreme', 'year', 'large'] as const;
+export const SCENARIOS = ['skipped', 'empty', 'demo', 'extreme', 'busy', 'year', 'large'] as const;
 
 function buildEmptyRecords(language: Language): AppRecords {
   const settings = { ...DEFAULT_APP_SETTINGS, language };
@@ -53,6 +53,11 @@ export function buildScenarioRecords(
       return { ...emptyRecords, ...generateDemoHistory(today, 30) };
     case 'extreme':
       return buildExtremeRecords({ ...emptyRecords, ...generateDemoHistory(today, 60) }, today);
+    case 'busy':
+      return {
+        ...emptyRecords,
+        ...generateHistory({ today, monthCount: 1, expensesPerMonth: 2000 }),
+      };
     case 'year':
       return {
         ...emptyRecords,

@@ -20,6 +20,7 @@ export const BRAND_COLORS = {
   onDarkOverlay: 'rgba(255, 255, 255, 0.14)',
   heroGradient: ['#3A2E28', '#1F1916'],
   heroGlow: '#EA7600',
+  incomeBar: '#16A34A',
   logoBackground: '#2B2421',
   backdrop: '#0C0A09',
 } as const;

@@ -1,8 +1,8 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../text/AppText';
+import { FieldError } from './FieldError';
 
 export interface FieldProps {
   label: string;
@@ -19,12 +19,6 @@ export function Field({
   error,
   children,
 }: PropsWithChildren<FieldProps & { counter?: string }>) {
-  const { colors } = useTheme();
-
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
-
   return (
     <View style={styles.field}>
       <View style={[styles.labelRow, styles.inset]}>
@@ -38,16 +32,7 @@ export function Field({
         )}
       </View>
       {children}
-      {error !== undefined && (
-        <AppText
-          role="alert"
-          variant="caption"
-          color={colors.tones.danger.foreground}
-          style={styles.inset}
-        >
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError message={error} style={styles.inset} />}
       {error === undefined && hint !== undefined && (
         <AppText variant="caption" isSecondary style={styles.inset}>
           {hint}
