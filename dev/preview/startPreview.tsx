@@ -9,6 +9,7 @@ import { createPreviewClock } from '../standIns/createPreviewClock';
 import { createSimulatedReminders } from '../standIns/createSimulatedReminders';
 import { defineMissingNativeApis } from '../standIns/defineMissingNativeApis';
 import { injectRepositoryFailure } from './injectRepositoryFailure';
+import { keepCoveredListLaidOut } from './keepCoveredListLaidOut';
 import { PhoneFrame } from './PhoneFrame';
 import { preventClippedViewScrolling } from './preventClippedViewScrolling';
 import { readPreviewOptions, removeSeedParameters } from './previewOptions';
@@ -19,6 +20,7 @@ export async function startPreview(deviceServices: AppServices): Promise<void> {
   const clock = createPreviewClock(options.today);
   defineMissingNativeApis();
   preventClippedViewScrolling();
+  keepCoveredListLaidOut();
   await seedPreview({ ...deviceServices, clock }, options);
   removeSeedParameters();
 

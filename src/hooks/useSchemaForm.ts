@@ -92,7 +92,11 @@ export function useSchemaForm<Values extends FormikValues, Output>({
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
-    setValue: (name, value) => void formik.setFieldValue(name, value),
+    setValue(name, value) {
+      // Chips and pickers never blur, so a change is what reveals their error.
+      void formik.setFieldTouched(name, true, false);
+      void formik.setFieldValue(name, value);
+    },
     getError,
     bindTextField: (name) => ({
       ref: (input) => void inputsRef.current.set(name, input),
