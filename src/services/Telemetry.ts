@@ -40,6 +40,7 @@ export const SCREEN_NAMES = [
   'SalarySettings',
   'EmployerRules',
   'Expenses',
+  'ExpenseForm',
   'Categories',
   'ReportPreview',
   'Reminders',

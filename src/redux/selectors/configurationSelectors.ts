@@ -14,6 +14,7 @@ export const selectDeviceLocale = (state: RootState) => selectConfiguration(stat
 export const selectRevisions = (state: RootState) => selectConfiguration(state).revisions;
 export const selectCategories = (state: RootState) => selectConfiguration(state).categories;
 export const selectReminder = (state: RootState) => selectConfiguration(state).reminder;
+export const selectBackupStatus = (state: RootState) => selectConfiguration(state).backupStatus;
 export const selectLoadError = (state: RootState) => state.records.loadError;
 
 export function selectIsFirstRun(state: RootState): boolean {
