@@ -9,7 +9,17 @@ import type { Language } from '../../src/models/Language';
 import { buildExtremeRecords } from './buildExtremeRecords';
 import { buildDemoRevision, generateHistory } from './generateHistory';
 
-export const SCENARIOS = ['skipped', 'empty', 'demo', 'extreme', 'busy', 'year', 'large'] as const;
+export const SCENARIOS = [
+  'skipped',
+  'empty',
+  'demo',
+  'payCycle',
+  'fixedPay',
+  'extreme',
+  'busy',
+  'year',
+  'large',
+] as const;
 
 function buildEmptyRecords(language: Language): AppRecords {
   const settings = { ...DEFAULT_APP_SETTINGS, language };
@@ -44,13 +54,24 @@ export function buildScenarioRecords(
   language: Language = 'en',
 ): AppRecords {
   const emptyRecords = buildEmptyRecords(language);
+  const demoRecords = { ...emptyRecords, ...generateDemoHistory(today, 30) };
   switch (scenario) {
     case 'skipped':
       return emptyRecords;
     case 'empty':
       return { ...emptyRecords, revisions: [buildDemoRevision(getMonthOfDate(today), 30_000_00)] };
     case 'demo':
-      return { ...emptyRecords, ...generateDemoHistory(today, 30) };
+      return demoRecords;
+    case 'payCycle':
+      return { ...demoRecords, settings: { ...demoRecords.settings, payCycleStartDay: 26 } };
+    case 'fixedPay':
+      return {
+        ...demoRecords,
+        revisions: demoRecords.revisions.map((revision) => ({
+          ...revision,
+          profile: { ...revision.profile, mode: 'fixed' },
+        })),
+      };
     case 'extreme':
       return buildExtremeRecords({ ...emptyRecords, ...generateDemoHistory(today, 60) }, today);
     case 'busy':

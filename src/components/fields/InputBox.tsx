@@ -15,6 +15,8 @@ export interface InputBoxProps
   suffix?: string;
   /** For a column of figures. */
   isEndAligned?: boolean;
+  /** Large centred text, for the value of a stepper. */
+  isProminent?: boolean;
 }
 
 /** A text input in its box. It gives `label`, `hint` and `error` to screen readers only. */
@@ -25,6 +27,7 @@ export function InputBox({
   prefix,
   suffix,
   isEndAligned = false,
+  isProminent,
   onBlur,
   ...inputProps
 }: InputBoxProps) {
@@ -34,7 +37,7 @@ export function InputBox({
   // A sheet moves above the keyboard only for its own kind of input.
   const Input = use(SheetContext) ? BottomSheetTextInput : TextInput;
   // iOS misaligns a single-line input that has a `lineHeight`.
-  const { lineHeight, ...font } = typography.bodyStrong;
+  const { lineHeight, ...font } = isProminent ? typography.subtitle : typography.bodyStrong;
   // Unlike Text, TextInput does not swap `left` and `right` in a right-to-left layout.
   const textAlign = isRtl === isEndAligned ? 'left' : 'right';
 
@@ -58,7 +61,12 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[font, styles.input, { color: colors.text, textAlign }]}
+        style={[
+          font,
+          styles.input,
+          { color: colors.text, textAlign },
+          isProminent && styles.centered,
+        ]}
       />
       {suffix !== undefined && (
         <AppText variant="caption" isSecondary>
@@ -80,4 +88,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  centered: { textAlign: 'center' },
 });

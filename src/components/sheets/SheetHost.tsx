@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ANIMATION_DURATION_MS } from '../../theme/metrics';
+import { hideToast } from '../feedback/showToast';
 import { OpenSheetContext, SheetContext } from './sheetContexts';
 
 interface SheetEntry {
@@ -23,6 +24,7 @@ export function SheetHost({ children }: PropsWithChildren) {
 
   const openSheet = useCallback((element: ReactElement) => {
     Keyboard.dismiss();
+    hideToast();
     const id = nextIdRef.current++;
     setEntries((current) => {
       // A double tap must not open the same sheet twice.
