@@ -6,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ToastHost } from './components/feedback/ToastHost';
 import { PresentationProvider } from './components/PresentationProvider';
 import { ServicesContext } from './hooks/useServices';
+import { ErrorBoundary } from './pages/recovery/ErrorBoundary';
 import { createStore } from './redux/createStore';
 import { StartupGate } from './routes/StartupGate';
 import type { AppServices } from './services/AppServices';
@@ -20,7 +21,9 @@ export function App({ services }: { services: AppServices }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <PresentationProvider>
-                <StartupGate />
+                <ErrorBoundary telemetry={services.telemetry}>
+                  <StartupGate />
+                </ErrorBoundary>
                 <ToastHost />
               </PresentationProvider>
             </KeyboardProvider>

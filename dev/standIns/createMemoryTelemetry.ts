@@ -16,9 +16,9 @@ export function createMemoryTelemetry(): Telemetry {
       if (!isOptedOut) events.push({ name, ...props });
     },
     recordError: (error) => console.warn(error),
-    async setEnabled(isEnabled) {
+    setEnabled(isEnabled) {
       isOptedOut = !isEnabled;
-      if (isOptedOut) await clearQueue();
+      if (isOptedOut) void clearQueue();
     },
     clearQueue,
   };

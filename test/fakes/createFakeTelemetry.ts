@@ -6,7 +6,7 @@ export function createFakeTelemetry() {
     isEnabled: null,
     track: (name, props) => telemetry.events.push({ name, ...props }),
     recordError: (error) => telemetry.errors.push(error),
-    async setEnabled(isEnabled) {
+    setEnabled(isEnabled) {
       telemetry.isEnabled = isEnabled;
     },
     async clearQueue() {

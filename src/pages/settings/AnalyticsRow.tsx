@@ -1,3 +1,24 @@
+import ChartSquare from 'iconsax-react-nativejs/dist/esm/ChartSquare';
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '../../components/rows/SwitchRow';
+import { useWrite } from '../../hooks/useWrite';
+import { useAppSelector } from '../../redux/hooks';
+import { selectIsAnalyticsEnabled } from '../../redux/selectors/analyticsSelectors';
+import { saveAnalyticsChoice } from '../../redux/thunks/analyticsThunks';
+
 export function AnalyticsRow() {
-  return null;
+  const { t } = useTranslation();
+  const write = useWrite();
+  const isEnabled = useAppSelector(selectIsAnalyticsEnabled);
+
+  return (
+    <SwitchRow
+      icon={ChartSquare}
+      tone="success"
+      title={t('analytics.switch')}
+      subtitle={t('analytics.hint')}
+      isOn={isEnabled}
+      onChange={(isOn) => void write(saveAnalyticsChoice(isOn))}
+    />
+  );
 }
