@@ -8,6 +8,7 @@ import { createBrowserPdfRenderer } from '../standIns/createBrowserPdfRenderer';
 import { createPreviewClock } from '../standIns/createPreviewClock';
 import { createSimulatedReminders } from '../standIns/createSimulatedReminders';
 import { defineMissingNativeApis } from '../standIns/defineMissingNativeApis';
+import { injectRenderFailure } from './injectRenderFailure';
 import { injectRepositoryFailure } from './injectRepositoryFailure';
 import { keepCoveredListLaidOut } from './keepCoveredListLaidOut';
 import { PhoneFrame } from './PhoneFrame';
@@ -34,7 +35,7 @@ export async function startPreview(deviceServices: AppServices): Promise<void> {
     dateTimePicker: browserDateTimePicker,
     fileService: createBrowserFileService(options),
     pdfRenderer: createBrowserPdfRenderer(options),
-    reminderScheduler,
+    reminderScheduler: injectRenderFailure(reminderScheduler, options.fail),
   };
 
   registerRootComponent(() => (

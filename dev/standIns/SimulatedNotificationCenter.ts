@@ -1,8 +1,8 @@
 import { getReminderId } from '../../src/domain/reminders/reminderIds';
 import { findNextReminder } from '../../src/domain/reminders/reminderTimes';
+import type { ReminderContent } from '../../src/models/ReminderContent';
 import type { ReminderSetting } from '../../src/models/ReminderSetting';
 import type { Clock } from '../../src/services/Clock';
-import type { ReminderContent } from '../../src/services/ReminderScheduler';
 
 /** In the shape that expo-notifications delivers. */
 interface SimulatedNotification {

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Logo } from '../../src/components/graphics/Logo';
 import { REMINDER_STATUSES, type ReminderStatus } from '../../src/models/ReminderAnswer';
-import type { ReminderContent } from '../../src/services/ReminderScheduler';
+import type { ReminderContent } from '../../src/models/ReminderContent';
 import { RADII, SIZES, SPACING } from '../../src/theme/metrics';
 import { PALETTES } from '../../src/theme/palettes';
 

@@ -1,14 +1,6 @@
-import type { ReminderAnswer, ReminderStatus } from '../models/ReminderAnswer';
+import type { ReminderAnswer } from '../models/ReminderAnswer';
+import type { ReminderContent } from '../models/ReminderContent';
 import type { ReminderSetting } from '../models/ReminderSetting';
-
-/** Translated text, which the system stores as it is. */
-export interface ReminderContent {
-  title: string;
-  body: string;
-  actionLabels: Record<ReminderStatus, string>;
-  /** Names the reminders in Android's notification settings. */
-  channelName: string;
-}
 
 export interface AnswerResult {
   answer: ReminderAnswer;

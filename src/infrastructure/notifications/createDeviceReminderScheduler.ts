@@ -5,8 +5,9 @@ import { listWeekdays } from '../../domain/dates/isoDates';
 import { getReminderId } from '../../domain/reminders/reminderIds';
 import { parseTime } from '../../domain/reminders/reminderTimes';
 import { REMINDER_STATUSES } from '../../models/ReminderAnswer';
+import type { ReminderContent } from '../../models/ReminderContent';
 import type { ReminderSetting } from '../../models/ReminderSetting';
-import type { ReminderContent, ReminderScheduler } from '../../services/ReminderScheduler';
+import type { ReminderScheduler } from '../../services/ReminderScheduler';
 import { createAnswerEmitter } from './createAnswerEmitter';
 
 const CHANNEL_ID = 'reminders';

@@ -1,7 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
+import { useAppSelector } from '../../redux/hooks';
+import { selectFlags } from '../../redux/selectors/configurationSelectors';
+import { selectEffectiveReminder } from '../../redux/selectors/reminderSelectors';
+import { ExactAlarmRow } from './ExactAlarmRow';
+import { NextReminderCard } from './NextReminderCard';
+import { PermissionCard } from './PermissionCard';
+import { ReminderDaysSection } from './ReminderDaysSection';
+import { ReminderRows } from './ReminderRows';
 
 export function RemindersScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const reminder = useAppSelector(selectEffectiveReminder);
+  const { notificationsBlocked } = useAppSelector(selectFlags);
+
+  return (
+    <Screen title={t('settings.reminders')}>
+      {notificationsBlocked ? <PermissionCard /> : <NextReminderCard reminder={reminder} />}
+      <ReminderRows reminder={reminder} />
+      <ReminderDaysSection weekdays={reminder.weekdays} />
+      {reminder.enabled && <ExactAlarmRow />}
+    </Screen>
+  );
 }

@@ -1,0 +1,27 @@
+import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import { useTranslation } from 'react-i18next';
+import { WeekdayPicker } from '../../components/controls/WeekdayPicker';
+import { Notice } from '../../components/feedback/Notice';
+import { Card } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { useWrite } from '../../hooks/useWrite';
+import { updateReminder } from '../../redux/thunks/reminderThunks';
+
+export function ReminderDaysSection({ weekdays }: { weekdays: number[] }) {
+  const { t } = useTranslation();
+  const write = useWrite();
+
+  return (
+    <Section title={t('reminders.days')} footnote={t('reminders.daysHint')}>
+      <Card>
+        <WeekdayPicker
+          weekdays={weekdays}
+          onChange={(nextWeekdays) => void write(updateReminder({ weekdays: nextWeekdays }))}
+        />
+        {weekdays.length === 0 && (
+          <Notice tone="warning" icon={InfoCircle} message={t('reminders.noDays')} />
+        )}
+      </Card>
+    </Section>
+  );
+}
