@@ -30,6 +30,22 @@ export const CATEGORY_ICONS = [
   'tools',
 ] as const;
 
+/** The colours that the app offers. A backup can hold any other `#RRGGBB`. */
+export const CATEGORY_COLORS = [
+  { name: 'green', value: '#16A34A' },
+  { name: 'teal', value: '#0D9488' },
+  { name: 'skyBlue', value: '#0EA5E9' },
+  { name: 'blue', value: '#2563EB' },
+  { name: 'violet', value: '#7C3AED' },
+  { name: 'pink', value: '#EC4899' },
+  { name: 'red', value: '#E11D48' },
+  { name: 'orange', value: '#F58A1F' },
+  { name: 'yellow', value: '#EAB308' },
+  { name: 'lime', value: '#84CC16' },
+  { name: 'brown', value: '#92400E' },
+  { name: 'gray', value: '#78716C' },
+] as const;
+
 export const categorySchema = z.object({
   id: idSchema,
   name: createNameSchema(MAX_CATEGORY_NAME_LENGTH),

@@ -15,6 +15,8 @@ export interface ExpenseMonthRecords {
   expenseTotals: Record<IsoMonth, MinorUnits>;
   incomeEntries: IncomeEntry[];
   payMonths: PayMonthRecords[];
+  /** Of the expense that was added last, in any month. */
+  lastCategoryId: number | null;
 }
 
 export async function readExpenseMonth(
@@ -33,5 +35,6 @@ export async function readExpenseMonth(
     }),
     incomeEntries: await tables.income.listBetween(firstMonth, month),
     payMonths: await readPayMonths(tables, firstMonth, month, payCycleStartDay),
+    lastCategoryId: (await tables.expenses.findLastCreated())?.categoryId ?? null,
   };
 }

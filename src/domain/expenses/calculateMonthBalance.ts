@@ -1,0 +1,46 @@
+import type { IsoMonth, MinorUnits } from '../../models/fieldSchemas';
+import type { IncomeEntry } from '../../models/IncomeEntry';
+import { sumBy } from '../collections/sumBy';
+import type { PayMonth } from '../salary/summarizePayMonth';
+
+export interface MonthBalance {
+  month: IsoMonth;
+  /** Null if the month has no estimate that counts as income. */
+  estimatedSalary: MinorUnits | null;
+  otherIncomeEntries: IncomeEntry[];
+  otherIncome: MinorUnits;
+  incomeTotal: MinorUnits;
+  expenseTotal: MinorUnits;
+  /** Negative if the month is overspent. */
+  remainder: MinorUnits;
+}
+
+function getEstimatedSalary({ estimate, phase, attendance, adjustments }: PayMonth) {
+  if (!estimate || phase === 'future') return null;
+  // Fixed allowances would otherwise give income to a month in which the app was not used.
+  const hasRecords = attendance.length > 0 || adjustments.length > 0;
+  return hasRecords || estimate.revision.profile.mode === 'fixed' ? estimate.breakdown.net : null;
+}
+
+/** `incomeEntries` may span several months. `expenseTotal` is that of the calendar month. */
+export function calculateMonthBalance(
+  payMonth: PayMonth,
+  incomeEntries: IncomeEntry[],
+  expenseTotal: MinorUnits,
+): MonthBalance {
+  const estimatedSalary = getEstimatedSalary(payMonth);
+  const otherIncomeEntries = incomeEntries.filter(
+    (entry) => entry.month === payMonth.month && entry.source === 'manual',
+  );
+  const otherIncome = sumBy(otherIncomeEntries, (entry) => entry.amount);
+  const incomeTotal = (estimatedSalary ?? 0) + otherIncome;
+  return {
+    month: payMonth.month,
+    estimatedSalary,
+    otherIncomeEntries,
+    otherIncome,
+    incomeTotal,
+    expenseTotal,
+    remainder: incomeTotal - expenseTotal,
+  };
+}

@@ -1,0 +1,53 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getMonthOfDate } from '../../domain/dates/isoMonths';
+import { calculateMonthBalance } from '../../domain/expenses/calculateMonthBalance';
+import { summarizePayMonth } from '../../domain/salary/summarizePayMonth';
+import type { IsoMonth } from '../../models/fieldSchemas';
+import type { RootState } from '../createStore';
+import { selectCategories } from './configurationSelectors';
+import { selectPayContext, selectToday } from './payMonthSelectors';
+
+export function selectCurrentCalendarMonth(state: RootState): IsoMonth {
+  return getMonthOfDate(selectToday(state));
+}
+
+export function selectExpenseMonth(state: RootState): IsoMonth {
+  return state.view.expenseMonth ?? selectCurrentCalendarMonth(state);
+}
+
+function selectExpenseMonthRecords(state: RootState) {
+  const records = state.records.visibleRecords?.expenseMonth;
+  return records?.month === selectExpenseMonth(state) ? records : null;
+}
+
+/** In chronological order. Null while the expense month is not loaded. */
+export function selectMonthExpenses(state: RootState) {
+  return selectExpenseMonthRecords(state)?.expenses ?? null;
+}
+
+/** The six months that end with the expense month. Empty while that month is not loaded. */
+export const selectMonthBalances = createSelector(
+  [selectExpenseMonthRecords, selectPayContext],
+  (records, payContext) => {
+    if (!records) return [];
+    return records.payMonths.map((payMonthRecords) =>
+      calculateMonthBalance(
+        summarizePayMonth(payMonthRecords, payContext),
+        records.incomeEntries,
+        records.expenseTotals[payMonthRecords.month] ?? 0,
+      ),
+    );
+  },
+);
+
+export function selectMonthBalance(state: RootState, month: IsoMonth) {
+  return selectMonthBalances(state).find((balance) => balance.month === month) ?? null;
+}
+
+/** The last category used if it is active, else the first active one. Null if none is active. */
+export function selectDefaultCategoryId(state: RootState): number | null {
+  const lastCategoryId = selectExpenseMonthRecords(state)?.lastCategoryId;
+  const activeCategories = selectCategories(state).filter((category) => !category.archived);
+  const category = activeCategories.find(({ id }) => id === lastCategoryId) ?? activeCategories[0];
+  return category?.id ?? null;
+}
