@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable, type TouchableProps } from '../../../components/controls/Touchable';
+import { getRowLabel } from '../../../components/rows/RowContent';
+import { AppText } from '../../../components/text/AppText';
+import { useLocalization } from '../../../i18n/LocalizationProvider';
+import type { MinorUnits } from '../../../models/fieldSchemas';
+import { RADII, SIZES, SPACING } from '../../../theme/metrics';
+
+interface LegendRowProps extends Omit<TouchableProps, 'label' | 'children'> {
+  marker: ReactNode;
+  title: string;
+  total: MinorUnits;
+  /** A formatted percentage, for a screen reader. */
+  share: string;
+}
+
+export function LegendRow({
+  marker,
+  title,
+  total,
+  share,
+  style,
+  ...touchableProps
+}: LegendRowProps) {
+  const value = useLocalization().formatMoney(total, { decimals: 'auto' });
+  return (
+    <Touchable
+      {...touchableProps}
+      label={getRowLabel({ title, value, figure: share })}
+      style={[styles.row, style]}
+    >
+      <View style={styles.marker}>{marker}</View>
+      <View style={styles.texts}>
+        <AppText variant="caption" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="captionStrong" isTabular>
+          {value}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.tight,
+    paddingVertical: 4,
+    borderRadius: RADII.tile,
+  },
+  marker: { width: 14, alignItems: 'center' },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import { arc, pie, type PieArcDatum } from 'd3-shape';
+import type { CategoryTotal } from '../../../domain/expenses/sumByCategory';
+import type { MinorUnits } from '../../../models/fieldSchemas';
+
+export const DONUT_RADIUS = 70;
+export const DONUT_THICKNESS = 20;
+export const MAX_BAR_HEIGHT = 80;
+
+/** Tells a small amount apart from none. */
+const MIN_BAR_HEIGHT = 2;
+const SLICE_GAP_RADIANS = 0.03;
+
+// The gap is cut from each slice and is no part of the layout, so the angles stay proportional.
+const layOutPie = pie<CategoryTotal>()
+  .value(({ total }) => total)
+  .sortValues(null);
+const buildSlicePath = arc<PieArcDatum<CategoryTotal>>()
+  .innerRadius(DONUT_RADIUS - DONUT_THICKNESS)
+  .outerRadius(DONUT_RADIUS)
+  .padAngle(SLICE_GAP_RADIANS)
+  .cornerRadius(3);
+
+/** Slices run clockwise from the top, around the origin. Angles are in radians. */
+export function layOutSlices(categoryTotals: CategoryTotal[]) {
+  return layOutPie(categoryTotals).map((slice) => ({
+    ...slice,
+    path: buildSlicePath(slice) ?? '',
+  }));
+}
+
+/** The scale starts at zero, and `maxAmount` takes the whole height. */
+export function getBarHeight(amount: MinorUnits, maxAmount: MinorUnits): number {
+  return amount === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (amount / maxAmount) * MAX_BAR_HEIGHT);
+}
