@@ -1,0 +1,94 @@
+import { sumBy } from '../../domain/collections/sumBy';
+import { sumByCategory } from '../../domain/expenses/sumByCategory';
+import type { ExpenseRecords } from '../../domain/reports/ReportRecords';
+import type { Localization } from '../../i18n/createLocalization';
+import { EXPENSE_KINDS, type Expense } from '../../models/Expense';
+import type { MinorUnits } from '../../models/fieldSchemas';
+import { createCategoryLookup } from '../createCategoryLookup';
+import { buildTable, type TableContent } from '../layout/buildTable';
+import { buildTablePair } from '../layout/buildTablePair';
+import { buildTotalPanel } from '../layout/panelBlocks';
+import type { ReportSection } from '../layout/renderPages';
+import type { ReportContext } from '../ReportContext';
+import { buildNameBlocks } from './buildNameBlocks';
+import { describePeriod } from './describePeriod';
+
+function sumAmounts(expenses: Expense[]): MinorUnits {
+  return sumBy(expenses, (expense) => expense.amount);
+}
+
+function describeCategoryTotals(
+  { expenses, categories }: ExpenseRecords,
+  { t, formatMoney }: Localization,
+): TableContent {
+  return {
+    columns: [{ role: 'title', heading: t('reportPdf.byCategory') }],
+    rows: sumByCategory(expenses, categories).map(({ category, total }) => ({
+      cells: [{ text: category.name, markerColor: category.color }],
+      figure: formatMoney(total),
+    })),
+  };
+}
+
+function describeKindTotals(expenses: Expense[], { t, formatMoney }: Localization): TableContent {
+  return {
+    columns: [{ role: 'title', heading: t('reportPdf.byKind') }],
+    rows: EXPENSE_KINDS.map((kind) => ({
+      cells: [{ text: t(`expenseKind.${kind}`) }],
+      figure: formatMoney(sumAmounts(expenses.filter((expense) => expense.kind === kind))),
+    })),
+  };
+}
+
+function describeEntries(
+  { expenses, categories }: ExpenseRecords,
+  { t, formatDate, formatMoney }: Localization,
+): TableContent {
+  const getCategory = createCategoryLookup(categories);
+  return {
+    columns: [
+      { role: 'detail', heading: t('common.date'), width: 92 },
+      { role: 'title', heading: t('reportFile.category'), width: 148 },
+      { role: 'detail', heading: t('reportFile.kind'), width: 92 },
+      { role: 'note', heading: t('common.note') },
+    ],
+    figureHeading: t('common.amount'),
+    rows: expenses.map(({ date, categoryId, kind, note, amount }) => {
+      const { name, color } = getCategory(categoryId);
+      return {
+        cells: [
+          { text: formatDate(date, 'numeric') },
+          { text: name, markerColor: color },
+          { text: t(`expenseKind.${kind}`) },
+          { text: note ?? '' },
+        ],
+        figure: formatMoney(amount),
+      };
+    }),
+  };
+}
+
+export function buildExpenseSection(
+  records: ExpenseRecords,
+  context: ReportContext,
+): ReportSection {
+  const { localization } = context;
+  const { t, formatMoney } = localization;
+  const { expenses } = records;
+
+  const leadingBlocks = [
+    ...buildNameBlocks(context),
+    buildTotalPanel({
+      label: t('reportPdf.totalSpent'),
+      figure: formatMoney(sumAmounts(expenses)),
+    }),
+  ];
+  const totalTables = buildTablePair(
+    [describeCategoryTotals(records, localization), describeKindTotals(expenses, localization)],
+    leadingBlocks,
+  );
+  return {
+    subtitle: describePeriod(records.range, context),
+    items: [...leadingBlocks, ...totalTables, buildTable(describeEntries(records, localization))],
+  };
+}
