@@ -1,4 +1,7 @@
-const { transform } = require('jest-expo/jest-preset');
+const expoPreset = require('jest-expo/jest-preset');
+
+// d3-shape ships as .mjs, which the preset leaves untransformed.
+const transform = { ...expoPreset.transform, '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] };
 
 const ES_MODULE_PACKAGES = [
   'react-native',
