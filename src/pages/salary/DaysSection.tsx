@@ -18,7 +18,7 @@ interface DaysSectionProps {
 
 /** Adds up the payable days, and from them the days that another day-rate basis pays. */
 export function DaysSection({ days, estimate: { input, breakdown } }: DaysSectionProps) {
-  const { t, formatNumber } = useLocalization();
+  const { t, formatSignedNumber } = useLocalization();
   const { payableDayCount, workingDayCount } = breakdown;
   const { paidDayCount, divisor } = breakdown.paidFraction;
   const terms = reconcilePaidDays(input.profile, breakdown);
@@ -42,14 +42,14 @@ export function DaysSection({ days, estimate: { input, breakdown } }: DaysSectio
           <ListRow
             title={t('salary.days.paidOffDays')}
             subtitle={t('salary.days.paidOffDaysHint')}
-            figure={formatNumber(terms.paidOffDayCount)}
+            figure={formatSignedNumber(terms.paidOffDayCount)}
           />
         )}
         {terms && terms.lengthCorrection !== 0 && (
           <ListRow
             title={t('salary.days.fixedLength', { count: divisor })}
             subtitle={t('salary.days.fixedLengthHint')}
-            figure={formatNumber(terms.lengthCorrection)}
+            figure={formatSignedNumber(terms.lengthCorrection)}
           />
         )}
         {terms && paidDayCount !== payableDayCount && (

@@ -8,8 +8,8 @@ import { BRAND_COLORS } from '../../theme/palettes';
 
 const SEGMENTS = [
   { total: 'earnedBasic', labelKey: 'salary.basic', color: BRAND_COLORS.accent },
-  { total: 'allowanceTotal', labelKey: 'pay.allowances', color: BRAND_COLORS.onDarkSecondary },
-  { total: 'otPay', labelKey: 'pay.overtime', color: BRAND_COLORS.onDarkAccent },
+  { total: 'allowanceTotal', labelKey: 'pay.allowances', color: BRAND_COLORS.onDarkCream },
+  { total: 'otPay', labelKey: 'pay.overtime', color: BRAND_COLORS.onDarkMint },
 ] as const;
 
 function Segment({ percent, color }: { percent: number; color: string }) {

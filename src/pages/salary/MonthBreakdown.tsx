@@ -9,13 +9,15 @@ import { NetPayHero } from './NetPayHero';
 import { PayslipResultRow } from './PayslipResultRow';
 
 export function MonthBreakdown({ payMonth }: { payMonth: PayMonth }) {
-  const { month, phase, days, estimate } = payMonth;
+  const { month, phase, days, estimate, payslip } = payMonth;
   if (!estimate) return <NoEstimateState />;
 
   return (
     <>
       <NetPayHero estimate={estimate} />
-      <PayslipResultRow payMonth={payMonth} />
+      {(payslip !== null || phase === 'past') && (
+        <PayslipResultRow input={estimate.input} payslip={payslip} />
+      )}
       <EstimateNotices estimate={estimate} phase={phase} />
       <EarningsSection estimate={estimate} />
       <DeductionsSection estimate={estimate} />

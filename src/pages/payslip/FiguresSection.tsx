@@ -1,0 +1,39 @@
+import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkButton } from '../../components/controls/LinkButton';
+import { Section } from '../../components/layout/Section';
+import { RowGroup } from '../../components/rows/RowGroup';
+import { PAYSLIP_LINES, type PayslipLine } from '../../domain/payslip/compareLine';
+import type { SalaryBreakdown } from '../../domain/salary/SalaryBreakdown';
+import { FigureRow } from './FigureRow';
+import type { PayslipForm } from './usePayslipForm';
+
+interface FiguresSectionProps {
+  form: PayslipForm;
+  breakdown: SalaryBreakdown;
+}
+
+export function FiguresSection({ form, breakdown }: FiguresSectionProps) {
+  const { t } = useTranslation();
+  const [visibleLines, setVisibleLines] = useState<readonly PayslipLine[]>(() =>
+    PAYSLIP_LINES.filter((line) => line === 'net' || form.values[line] !== ''),
+  );
+
+  return (
+    <Section title={t('payslip.figures.title')} footnote={t('payslip.figures.footnote')}>
+      <RowGroup>
+        {visibleLines.map((line) => (
+          <FigureRow key={line} line={line} form={form} breakdown={breakdown} />
+        ))}
+        {visibleLines.length < PAYSLIP_LINES.length && (
+          <LinkButton
+            icon={AddCircle}
+            label={t('payslip.figures.showMore')}
+            onPress={() => setVisibleLines(PAYSLIP_LINES)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
