@@ -1,7 +1,9 @@
+import { EmployerRulesScreen } from '../pages/salarySettings/employerRules/EmployerRulesScreen';
+import { PayHistoryScreen } from '../pages/salarySettings/history/PayHistoryScreen';
 import { SalarySettingsScreen } from '../pages/salarySettings/SalarySettingsScreen';
-import { EmployerRulesScreen } from '../pages/salarySettings/EmployerRulesScreen';
 
 export const salarySettingsScreens = {
   SalarySettings: SalarySettingsScreen,
   EmployerRules: EmployerRulesScreen,
+  PayHistory: PayHistoryScreen,
 };

@@ -4,10 +4,12 @@ import { WeekdayPicker } from '../controls/WeekdayPicker';
 import { AmountField } from '../fields/AmountField';
 import { Field } from '../fields/Field';
 import { Card } from '../layout/Card';
-import type { BasicPayValues } from './basicPayForm';
+import type { BasicPayValues } from './createBasicPaySchema';
 
 interface BasicPayCardProps {
-  form: SchemaForm<BasicPayValues>;
+  form: Pick<SchemaForm<BasicPayValues>, 'values' | 'getError' | 'bindTextField'> & {
+    setValue: (name: 'weeklyOffs', weekdays: number[]) => void;
+  };
   weeklyOffsHint?: string;
 }
 

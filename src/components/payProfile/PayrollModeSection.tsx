@@ -12,7 +12,7 @@ interface PayrollModeSectionProps {
   onChange: (mode: SalaryProfile['mode']) => void;
 }
 
-const MODE_ICONS = { monthly: Calendar, daily: Sun, fixed: Lock };
+export const PAYROLL_MODE_ICONS = { monthly: Calendar, daily: Sun, fixed: Lock };
 
 export function PayrollModeSection({ mode, onChange }: PayrollModeSectionProps) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function PayrollModeSection({ mode, onChange }: PayrollModeSectionProps) 
         {PAYROLL_MODES.map((option) => (
           <RadioRow
             key={option}
-            icon={MODE_ICONS[option]}
+            icon={PAYROLL_MODE_ICONS[option]}
             title={t(`payrollMode.${option}`)}
             subtitle={t(`payProfile.modeHints.${option}`)}
             isSelected={option === mode}

@@ -3,7 +3,7 @@ import { createFirstProfile } from '../../domain/revisions/createFirstProfile';
 import { useNumberSchemas } from '../../hooks/useNumberSchemas';
 import { useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
 import { DEFAULT_SALARY_PROFILE, type SalaryProfile } from '../../models/SalaryProfile';
-import { createBasicPaySchema, type BasicPayValues } from './basicPayForm';
+import { createBasicPaySchema, type BasicPayValues } from './createBasicPaySchema';
 
 export interface FirstProfileForm extends SchemaForm<BasicPayValues> {
   /** Undefined while a field is invalid. */

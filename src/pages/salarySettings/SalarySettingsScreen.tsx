@@ -1,13 +1,18 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/layout/Screen';
-import type { IsoMonth } from '../../models/fieldSchemas';
+import { useEditTarget, type EditParams } from './editor/useEditTarget';
+import { FirstRevisionForm } from './FirstRevisionForm';
+import { SalarySettingsForm } from './SalarySettingsForm';
+import type { SalarySettingsSection } from './useSectionScroll';
 
 type SalarySettingsScreenProps = StaticScreenProps<
-  { month?: IsoMonth; section?: 'leave' | 'contributions' | 'components' } | undefined
+  Readonly<EditParams & { section?: SalarySettingsSection }> | undefined
 >;
 
-export function SalarySettingsScreen({ route }: SalarySettingsScreenProps) {
-  const { t } = useTranslation();
-  return <Screen title={t('common.appName')} overline={route.params?.month} />;
+export function SalarySettingsScreen({ route: { params } }: SalarySettingsScreenProps) {
+  const target = useEditTarget(params);
+  return target ? (
+    <SalarySettingsForm target={target} initialSection={params?.section} />
+  ) : (
+    <FirstRevisionForm month={params?.month} />
+  );
 }

@@ -1,0 +1,5 @@
+import { TextField, type TextFieldProps } from '../../components/fields/TextField';
+
+export function PercentField(props: TextFieldProps) {
+  return <TextField inputMode="decimal" suffix="%" {...props} />;
+}

@@ -1,0 +1,73 @@
+import Bank from 'iconsax-react-nativejs/dist/esm/Bank';
+import Health from 'iconsax-react-nativejs/dist/esm/Health';
+import type { PropsWithChildren } from 'react';
+import { Notice } from '../../../components/feedback/Notice';
+import { AmountField } from '../../../components/fields/AmountField';
+import { SwitchRow } from '../../../components/rows/SwitchRow';
+import { calculateFullMonth } from '../../../domain/revisions/payExamples';
+import { useLocalization } from '../../../i18n/LocalizationProvider';
+import { DEFAULT_SALARY_PROFILE } from '../../../models/SalaryProfile';
+import { FieldGroup } from '../FieldGroup';
+import { PercentField } from '../PercentField';
+import type { SalarySettingsFieldsProps } from '../useSalarySettingsForm';
+
+const CONTRIBUTIONS = {
+  pf: { icon: Bank, limitName: 'pfWageCeiling' },
+  esic: { icon: Health, limitName: 'esicGrossLimit' },
+} as const;
+
+interface ContributionFieldsProps extends SalarySettingsFieldsProps, PropsWithChildren {
+  contribution: keyof typeof CONTRIBUTIONS;
+}
+
+/** The switch of PF or ESIC, and its fields while it is on. `children` follow the limit. */
+export function ContributionFields({
+  contribution,
+  form,
+  exampleInput,
+  children,
+}: ContributionFieldsProps) {
+  const { t, formatMoney } = useLocalization();
+  const { icon, limitName } = CONTRIBUTIONS[contribution];
+  const switchName = `${contribution}Enabled` as const;
+  const percentName = `${contribution}Percent` as const;
+  const hasError = (form.getError(percentName) ?? form.getError(limitName)) !== undefined;
+
+  return (
+    <>
+      <SwitchRow
+        icon={icon}
+        tone="info"
+        title={t(`pay.${contribution}`)}
+        subtitle={t(`contributions.${contribution}Hint`)}
+        isOn={form.values[switchName]}
+        onChange={(isOn) => form.setValue(switchName, isOn)}
+      />
+      {form.values[switchName] && (
+        <FieldGroup>
+          <PercentField
+            {...form.bindTextField(percentName)}
+            label={t(`contributions.${percentName}`)}
+            hint={t('contributions.defaultPercent', {
+              percent: DEFAULT_SALARY_PROFILE[percentName],
+            })}
+          />
+          <AmountField
+            {...form.bindTextField(limitName)}
+            label={t(`contributions.${limitName}`)}
+            hint={t(`contributions.${limitName}Hint`)}
+            placeholder={t('common.optional')}
+          />
+          {children}
+          {!hasError && (
+            <Notice
+              tone="info"
+              message={t('payExamples.fullMonth')}
+              figure={formatMoney(calculateFullMonth(exampleInput)[contribution])}
+            />
+          )}
+        </FieldGroup>
+      )}
+    </>
+  );
+}

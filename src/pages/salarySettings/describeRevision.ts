@@ -1,0 +1,42 @@
+import type { RevisionSpan } from '../../domain/revisions/getRevisionSpan';
+import type { Localization } from '../../i18n/createLocalization';
+import type { SalaryRevision } from '../../models/SalaryRevision';
+
+export function describeSpan(
+  { firstMonth, lastMonth }: RevisionSpan,
+  { t, formatMonth }: Localization,
+): string {
+  const start = formatMonth(firstMonth);
+  if (lastMonth === null) return t('startMonth.from', { month: start });
+  if (lastMonth === firstMonth) return start;
+  return t('common.dateRange', { start, end: formatMonth(lastMonth) });
+}
+
+/** The first revision also governs the months before its start. */
+export function describeAffectedMonths(
+  span: RevisionSpan,
+  { t, formatMonth }: Localization,
+): string {
+  const firstMonth = formatMonth(span.firstMonth);
+  if (span.lastMonth === null) {
+    return span.previous
+      ? t('payHistory.affected.from', { firstMonth })
+      : t('payHistory.affected.all');
+  }
+  const lastMonth = formatMonth(span.lastMonth);
+  if (!span.previous) return t('payHistory.affected.until', { lastMonth });
+  return span.firstMonth === span.lastMonth
+    ? t('payHistory.affected.single', { firstMonth })
+    : t('payHistory.affected.range', { firstMonth, lastMonth });
+}
+
+export function describeRate(
+  { profile }: SalaryRevision,
+  { t, formatMoney }: Localization,
+): string {
+  const isDaily = profile.mode === 'daily';
+  const amount = formatMoney(isDaily ? profile.dailyRate : profile.basicMonthly, {
+    decimals: 'auto',
+  });
+  return t(isDaily ? 'payHistory.dailyRate' : 'payHistory.monthlyRate', { amount });
+}

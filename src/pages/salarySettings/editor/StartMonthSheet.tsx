@@ -1,0 +1,118 @@
+import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import * as z from 'zod';
+import { Button } from '../../../components/controls/Button';
+import { ButtonRow } from '../../../components/controls/ButtonRow';
+import { Notice } from '../../../components/feedback/Notice';
+import { MonthPickerSheet } from '../../../components/months/MonthPickerSheet';
+import { RadioRow } from '../../../components/rows/RadioRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { useOpenSheet, useSheetControls } from '../../../components/sheets/sheetContexts';
+import { shiftMonth } from '../../../domain/dates/isoMonths';
+import { getStartMonth } from '../../../domain/revisions/getRevisionSpan';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useLocalization } from '../../../i18n/LocalizationProvider';
+import { monthSchema, type IsoMonth } from '../../../models/fieldSchemas';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectRevisions } from '../../../redux/selectors/configurationSelectors';
+import { selectCurrentMonth } from '../../../redux/selectors/payMonthSelectors';
+import { describeAffectedMonths } from '../describeRevision';
+import type { EditTarget } from './useEditTarget';
+
+interface StartMonthSheetProps {
+  target: EditTarget;
+  /** Receives null for a correction. Returns whether the edit was saved. */
+  onSave: (startMonth: IsoMonth | null) => Promise<boolean>;
+}
+
+const startMonthSchema = z.object({ startMonth: monthSchema.nullable() });
+
+export function StartMonthSheet({ target, onSave }: StartMonthSheetProps) {
+  const localization = useLocalization();
+  const { t, formatMonth } = localization;
+  const openSheet = useOpenSheet();
+  const { closeSheet } = useSheetControls();
+  const currentMonth = useAppSelector(selectCurrentMonth);
+  const revisions = useAppSelector(selectRevisions);
+
+  const initialValues: z.infer<typeof startMonthSchema> = { startMonth: target.month };
+  const form = useSchemaForm({
+    initialValues,
+    schema: startMonthSchema,
+    async onSubmit(values) {
+      const isSaved = await onSave(values.startMonth);
+      if (isSaved) closeSheet();
+      return isSaved;
+    },
+  });
+
+  const { startMonth } = form.values;
+  const setStartMonth = (month: IsoMonth | null) => form.setValue('startMonth', month);
+  const suggestedMonths = [target.month, shiftMonth(target.month, 1)];
+  const isAnotherMonth = startMonth !== null && !suggestedMonths.includes(startMonth);
+  const laterMonth = revisions
+    .map(getStartMonth)
+    .find((month) => startMonth !== null && month > startMonth && month > target.firstMonth);
+
+  function pickAnotherMonth() {
+    openSheet(
+      <MonthPickerSheet
+        month={startMonth ?? target.month}
+        currentMonth={currentMonth}
+        onChange={setStartMonth}
+      />,
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('startMonth.title')}
+      footer={
+        <ButtonRow
+          secondary={<Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />}
+          primary={
+            <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+          }
+        />
+      }
+    >
+      <RowGroup isPlain>
+        {suggestedMonths.map((month) => (
+          <RadioRow
+            key={month}
+            title={t('startMonth.from', { month: formatMonth(month) })}
+            subtitle={t('startMonth.earlierUnchanged')}
+            isSelected={month === startMonth}
+            onSelect={() => setStartMonth(month)}
+          />
+        ))}
+        <RadioRow
+          title={t('startMonth.anotherMonth')}
+          subtitle={isAnotherMonth ? formatMonth(startMonth) : t('monthPicker.title')}
+          isSelected={isAnotherMonth}
+          onSelect={pickAnotherMonth}
+        />
+        <RadioRow
+          title={t('startMonth.correction')}
+          subtitle={describeAffectedMonths(target, localization)}
+          isSelected={startMonth === null}
+          onSelect={() => setStartMonth(null)}
+        />
+      </RowGroup>
+      {startMonth !== null && startMonth < currentMonth && (
+        <Notice
+          tone="warning"
+          icon={InfoCircle}
+          message={t('startMonth.pastMonths', { month: formatMonth(startMonth) })}
+        />
+      )}
+      {laterMonth !== undefined && (
+        <Notice
+          tone="info"
+          icon={InfoCircle}
+          message={t('startMonth.laterChange', { month: formatMonth(laterMonth) })}
+        />
+      )}
+    </Sheet>
+  );
+}

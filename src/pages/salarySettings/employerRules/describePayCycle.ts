@@ -1,0 +1,14 @@
+import { getPayPeriod } from '../../../domain/dates/payPeriods';
+import type { Localization } from '../../../i18n/createLocalization';
+import type { IsoMonth } from '../../../models/fieldSchemas';
+
+export function describePayCycle(
+  month: IsoMonth,
+  payCycleStartDay: number,
+  { t, formatMonth, formatDateRange }: Localization,
+): string {
+  return t('payCycle.example', {
+    month: formatMonth(month, 'month'),
+    period: formatDateRange(getPayPeriod(month, payCycleStartDay), 'dayShortMonth'),
+  });
+}
