@@ -10,6 +10,7 @@ export const TELEMETRY_ACTIONS = [
   'adjustment_saved',
   'adjustment_deleted',
   'payslip_checked',
+  'payslip_deleted',
   'expense_saved',
   'expense_deleted',
   'income_saved',
