@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import DocumentDownload from 'iconsax-react-nativejs/dist/esm/DocumentDownload';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/controls/LinkButton';
-import { Badge } from '../../components/graphics/Badge';
-import { ListRow } from '../../components/rows/ListRow';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { BACKUP_INTERVAL_DAYS } from '../../domain/backup/isBackupDue';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsBackupDue } from '../../redux/selectors/backupSelectors';
 import { dismissBackupPrompt } from '../../redux/thunks/backupThunks';
+import { PromptRow } from './PromptRow';
 
 export function BackupPrompt() {
   const { t } = useTranslation();
@@ -20,12 +19,12 @@ export function BackupPrompt() {
   if (!isBackupDue) return null;
   return (
     <RowGroup>
-      <ListRow
+      <PromptRow
         icon={DocumentDownload}
         tone="success"
         title={t('backup.prompt.title')}
         subtitle={t('backup.prompt.message')}
-        trailing={<Badge tone="accent" text={t('backup.prompt.action')} />}
+        actionLabel={t('backup.prompt.action')}
         onPress={() => navigation.navigate('Backup')}
       />
       <LinkButton
