@@ -31,20 +31,22 @@ export class SimulatedNotificationCenter {
     return () => this.listeners.delete(listener);
   };
 
-  /** Stops the timer of the previous schedule. */
-  setScheduledContent(scheduledContent: ReminderContent | null): void {
+  scheduleReminder(reminder: ReminderSetting, content: ReminderContent): void {
     clearTimeout(this.timer);
-    this.updateState({ scheduledContent });
-  }
+    this.updateState({ scheduledContent: content });
 
-  startTimer(reminder: ReminderSetting): void {
     const now = this.clock.getNow();
     const nextReminder = findNextReminder(reminder, now);
     if (!nextReminder) return;
     this.timer = setTimeout(() => {
       this.deliverNotification();
-      this.startTimer(reminder);
+      this.scheduleReminder(reminder, content);
     }, nextReminder.getTime() - now.getTime());
+  }
+
+  cancelAll(): void {
+    clearTimeout(this.timer);
+    this.updateState({ scheduledContent: null, notification: null });
   }
 
   deliverNotification(): void {

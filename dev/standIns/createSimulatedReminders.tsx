@@ -11,26 +11,20 @@ import { SimulateReminderButton } from './SimulateReminderButton';
 
 function createScheduler(
   center: SimulatedNotificationCenter,
-  { fail, scenario }: PreviewOptions,
+  { fail }: PreviewOptions,
 ): ReminderScheduler {
   let isPermissionGranted = fail !== 'permission';
-  // A scenario's own reminder gets no timer, so that it never covers a test or a screenshot.
-  let isSeededSchedule = scenario !== undefined;
 
   return {
     answerEmitter: createAnswerEmitter(),
     hasPermission: () => Promise.resolve(isPermissionGranted),
     requestPermission: () => Promise.resolve(isPermissionGranted),
     schedule(reminder, content) {
-      center.setScheduledContent(content);
-      if (!isSeededSchedule) center.startTimer(reminder);
-      isSeededSchedule = false;
+      center.scheduleReminder(reminder, content);
       return Promise.resolve();
     },
     cancelAll() {
-      center.setScheduledContent(null);
-      center.dismissNotification();
-      isSeededSchedule = false;
+      center.cancelAll();
       return Promise.resolve();
     },
     dismiss() {

@@ -12,7 +12,7 @@ export function ReminderDaysSection({ weekdays }: { weekdays: number[] }) {
   const write = useWrite();
 
   return (
-    <Section title={t('reminders.days')} footnote={t('reminders.daysHint')}>
+    <Section title={t('reminders.days')}>
       <Card>
         <WeekdayPicker
           weekdays={weekdays}

@@ -3,11 +3,11 @@ import { Screen } from '../../components/layout/Screen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectFlags } from '../../redux/selectors/configurationSelectors';
 import { selectEffectiveReminder } from '../../redux/selectors/reminderSelectors';
-import { ExactAlarmRow } from './ExactAlarmRow';
 import { NextReminderCard } from './NextReminderCard';
 import { PermissionCard } from './PermissionCard';
 import { ReminderDaysSection } from './ReminderDaysSection';
 import { ReminderRows } from './ReminderRows';
+import { ReminderTipsSection } from './ReminderTipsSection';
 
 export function RemindersScreen() {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function RemindersScreen() {
       {notificationsBlocked ? <PermissionCard /> : <NextReminderCard reminder={reminder} />}
       <ReminderRows reminder={reminder} />
       <ReminderDaysSection weekdays={reminder.weekdays} />
-      {reminder.enabled && <ExactAlarmRow />}
+      {reminder.enabled && <ReminderTipsSection />}
     </Screen>
   );
 }
