@@ -1,0 +1,119 @@
+import { Platform } from 'react-native';
+
+function createInitialState() {
+  return {
+    permissions: { status: 'granted', granted: true },
+    channelCountAtPrompt: null,
+    channels: new Map(),
+    categories: new Map(),
+    scheduledRequests: new Map(),
+    presentedNotifications: new Map(),
+    foregroundHandler: null,
+    responseListeners: [],
+    lastResponse: null,
+    definedTasks: new Map(),
+    registeredTaskName: null,
+  };
+}
+
+/** The state behind expo-notifications and expo-task-manager, modelled on their native source. */
+export const system = createInitialState();
+
+beforeEach(() => {
+  Object.assign(system, createInitialState());
+});
+
+export const fakeTaskManager = {
+  defineTask: (name, executor) => system.definedTasks.set(name, executor),
+};
+
+export const fakeNotifications = {
+  // The real module cannot load under Jest's Android preset, which lacks a native module for it.
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
+  getPermissionsAsync: async () => system.permissions,
+  async requestPermissionsAsync() {
+    system.channelCountAtPrompt = system.channels.size;
+    return system.permissions;
+  },
+  setNotificationChannelAsync: async (id, channel) => system.channels.set(id, channel),
+  getNotificationChannelAsync: async (id) => system.channels.get(id) ?? null,
+  setNotificationCategoryAsync: async (id, actions) => system.categories.set(id, actions),
+  scheduleNotificationAsync: async (request) =>
+    system.scheduledRequests.set(request.identifier, request),
+  cancelScheduledNotificationAsync: async (id) => system.scheduledRequests.delete(id),
+  cancelAllScheduledNotificationsAsync: async () => system.scheduledRequests.clear(),
+  dismissNotificationAsync: async (id) => system.presentedNotifications.delete(id),
+  dismissAllNotificationsAsync: async () => system.presentedNotifications.clear(),
+  setNotificationHandler: (handler) => (system.foregroundHandler = handler),
+  registerTaskAsync: async (name) => (system.registeredTaskName = name),
+  addNotificationResponseReceivedListener: (listener) => system.responseListeners.push(listener),
+  getLastNotificationResponse: () => system.lastResponse,
+  clearLastNotificationResponse: () => (system.lastResponse = null),
+};
+
+/** As NotificationSerializer.java and NotificationRecords.swift serialize a notification. */
+function serializeNotification({ identifier, content, trigger }, deliveredAt) {
+  const { weekday, hour, minute } = trigger;
+  const sharedContent = { ...content, subtitle: null, badge: null, sound: 'default' };
+  return Platform.select({
+    android: {
+      date: deliveredAt.getTime(),
+      request: { identifier, trigger, content: { ...sharedContent, autoDismiss: true } },
+    },
+    ios: {
+      date: deliveredAt.getTime() / 1000,
+      request: {
+        identifier,
+        trigger: {
+          class: 'UNCalendarNotificationTrigger',
+          type: 'calendar',
+          repeats: true,
+          dateComponents: { weekday, hour, minute },
+        },
+        content: { ...sharedContent, data: {} },
+      },
+    },
+  });
+}
+
+/** Presents the request that is due at the local time `dueTime`, `delayMs` later. */
+export function fireReminder(dueTime, delayMs = 250) {
+  const dueAt = new Date(dueTime);
+  const request = [...system.scheduledRequests.values()].find(
+    ({ trigger }) =>
+      trigger.weekday === dueAt.getDay() + 1 &&
+      trigger.hour === dueAt.getHours() &&
+      trigger.minute === dueAt.getMinutes(),
+  );
+  if (!request) throw new Error(`No request is scheduled for dueTime ${dueTime}`);
+
+  const notification = serializeNotification(request, new Date(dueAt.getTime() + delayMs));
+  system.presentedNotifications.set(request.identifier, notification);
+  return notification;
+}
+
+/** The handler settles in microtasks, and a listener returns no promise. */
+export function waitForHandler() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+export function runBackgroundTask(response) {
+  const taskName = system.registeredTaskName;
+  const executionInfo = { eventId: '1', taskName };
+  return system.definedTasks.get(taskName)({ data: response, error: null, executionInfo });
+}
+
+export function notifyListeners(response) {
+  system.lastResponse = response;
+  for (const listener of system.responseListeners) listener(response);
+  return waitForHandler();
+}
+
+/** With the app closed, Android runs the task, and iOS launches the app and calls its listener. */
+export function pressAction(notification, actionIdentifier) {
+  const deliverResponse = Platform.select({ android: runBackgroundTask, ios: notifyListeners });
+  return deliverResponse({ actionIdentifier, notification });
+}
