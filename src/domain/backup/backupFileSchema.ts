@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 import { adjustmentSchema } from '../../models/Adjustment';
 import { appSettingsSchema, DATE_FORMATS, DEFAULT_APP_SETTINGS } from '../../models/AppSettings';
@@ -8,7 +8,6 @@ import { expenseSchema } from '../../models/Expense';
 import {
   amountSchema,
   dateSchema,
-  MINOR_UNITS_PER_UNIT,
   noteSchema,
   percentSchema,
   timestampSchema,
@@ -25,12 +24,21 @@ import { getDateInMonth, getMonthOfDate } from '../dates/isoMonths';
 
 const FALLBACK_CATEGORY_COLOR = '#78716C';
 
-const amount = z
-  .number()
-  .overwrite((decimal) => Number(Big(decimal).times(MINOR_UNITS_PER_UNIT)))
-  .pipe(amountSchema);
+/** Shifts the decimal point in the text, because `19.99 * 100` is not an integer. */
+function toMinorUnits(decimal: number): number {
+  return Number(`${decimal}e2`);
+}
+
+const amount = z.number().overwrite(toMinorUnits).pipe(amountSchema);
 const optionalAmount = amount.nullable().default(null);
 const note = noteSchema.nullable().default(null);
+/** Converts other ISO 8601 forms, such as SQLite's, which has a space in place of the `T`. */
+const timestamp = timestampSchema.or(
+  z
+    .string()
+    .overwrite((text) => parseISO(text).toJSON())
+    .pipe(timestampSchema),
+);
 const currency = appSettingsSchema.shape.currency.nullable().catch(null);
 
 const profileFields = salaryProfileSchema.shape;
@@ -70,6 +78,7 @@ const component = z
 const attendanceDay = attendanceDaySchema.extend({
   leaveType: attendanceDaySchema.shape.leaveType.default(null),
   note,
+  updatedAt: timestamp,
 });
 
 const payslip = payslipSchema.extend({
@@ -111,14 +120,14 @@ const settings = appSettingsSchema.extend({
 });
 
 export const backupFileSchema = z.object({
-  exportedAt: timestampSchema,
+  exportedAt: timestamp,
   profile: profile.nullable().default(null),
   components: z.array(component),
   earlierRevisions: z.array(z.object({ profile, components: z.array(component) })).default([]),
   attendance: z.array(attendanceDay),
   adjustments: z.array(adjustmentSchema.extend({ amount })).default([]),
   payslips: z.array(payslip).default([]),
-  expenses: z.array(expenseSchema.extend({ amount, note })),
+  expenses: z.array(expenseSchema.extend({ amount, note, createdAt: timestamp })),
   categories: z.array(category),
   income: z.array(incomeEntrySchema.extend({ amount, note })),
   reminder: reminderSettingSchema.nullable().default(null),
