@@ -18,7 +18,10 @@ function openFileInput(): Promise<File | undefined> {
   });
 }
 
-/** Object URLs stand in for the cache. Both Save and Share download the file. */
+/**
+ * Object URLs stand in for the cache. Both Save and Share download the file. `fail=save` also fails
+ * the cleanup of Delete All Data.
+ */
 export function createBrowserFileService({ fail }: PreviewOptions): FileService {
   const objectUrls: string[] = [];
 
@@ -50,6 +53,7 @@ export function createBrowserFileService({ fail }: PreviewOptions): FileService 
       return { status: 'picked', bytes: new Uint8Array(await file.arrayBuffer()) };
     },
     clearCache() {
+      if (fail === 'save') return Promise.reject(new Error('Injected failure: fail=save'));
       for (const url of objectUrls.splice(0)) URL.revokeObjectURL(url);
       return Promise.resolve();
     },

@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
 import { toIsoDate } from '../../domain/dates/isoDates';
+import { getTimeOfDay } from '../../domain/reminders/reminderTimes';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 
 /** Formats an ISO timestamp as its local date and time. */
@@ -10,7 +10,7 @@ export function useFormatTimestamp() {
     const instant = new Date(timestamp);
     return t('backup.dateAndTime', {
       date: formatDate(toIsoDate(instant), 'dayMonthYear'),
-      time: formatTime(format(instant, 'HH:mm')),
+      time: formatTime(getTimeOfDay(instant)),
     });
   };
 }

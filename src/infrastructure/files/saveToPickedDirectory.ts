@@ -22,8 +22,8 @@ function findUnusedName(directory: Directory, fileName: string): string {
 
   const { name, ext } = Paths.parse(fileName);
   let candidate = fileName;
-  for (let copyNumber = 1; new File(directory, candidate).exists; copyNumber += 1) {
-    candidate = `${name} (${copyNumber})${ext}`;
+  for (let copyNumber = 2; new File(directory, candidate).exists; copyNumber += 1) {
+    candidate = `${name}_${copyNumber}${ext}`;
   }
   return candidate;
 }

@@ -1,4 +1,4 @@
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import BackSquare from 'iconsax-react-nativejs/dist/esm/BackSquare';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { RestoreSheet } from '../../components/backup/RestoreSheet';
@@ -32,7 +32,7 @@ export function UndoRestoreRow({ restoredAt }: { restoredAt: string }) {
 
   return (
     <ListRow
-      icon={RotateLeft}
+      icon={BackSquare}
       tone="violet"
       title={t('restore.undoAction')}
       subtitle={t('restore.snapshot.subtitle', { dateAndTime: formatTimestamp(restoredAt) })}

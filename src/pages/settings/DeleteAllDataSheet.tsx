@@ -55,12 +55,9 @@ export function DeleteAllDataSheet() {
       footer={
         <ButtonRow
           secondary={
-            <Button
-              variant="secondary"
-              label={t('common.cancel')}
-              isDisabled={isRunning}
-              onPress={closeSheet}
-            />
+            !isRunning && (
+              <Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />
+            )
           }
           primary={
             <Button

@@ -1,15 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isBackupDue } from '../../domain/backup/isBackupDue';
 import type { RootState } from '../createStore';
-import { selectFlags } from './configurationSelectors';
+import { selectBackupStatus, selectFlags } from './configurationSelectors';
 import { selectToday } from './payMonthSelectors';
 
-const selectBackupStatus = (state: RootState) => state.records.configuration?.backupStatus;
-
 /** The time of the restore that can be undone. */
-export const selectRestoredAt = (state: RootState) => selectBackupStatus(state)?.restoredAt ?? null;
+export const selectRestoredAt = (state: RootState) => selectBackupStatus(state).restoredAt;
 
 export const selectIsBackupDue = createSelector(
   [selectBackupStatus, selectFlags, selectToday],
-  (status, flags, today) => isBackupDue(status?.firstEntryTimestamps ?? [], flags, today),
+  (status, flags, today) => isBackupDue(status.firstEntryTimestamps, flags, today),
 );
