@@ -6,6 +6,7 @@ const sqlJsPromise = initSqlJs();
 export class MemoryDatabase {
   statementCount = 0;
   readRowCount = 0;
+  lastCommitStatementNumber = 0;
   #failingStatementNumber = null;
   #database;
 
@@ -43,8 +44,13 @@ export class MemoryDatabase {
 
   async getAllAsync(source, params) {
     this.#countStatement(source);
+    const rows = this.#selectRows(source, params);
+    this.readRowCount += rows.length;
+    return rows;
+  }
+
+  #selectRows(source, params) {
     const [{ columns = [], values = [] } = {}] = this.#database.exec(source, params);
-    this.readRowCount += values.length;
     return values.map((row) =>
       Object.fromEntries(columns.map((column, index) => [column, row[index]])),
     );
@@ -55,9 +61,25 @@ export class MemoryDatabase {
     try {
       await task();
       await this.execAsync('COMMIT');
+      this.lastCommitStatementNumber = this.statementCount;
     } catch (error) {
       this.#database.exec('ROLLBACK');
       throw error;
     }
+  }
+
+  /** The rows of every table, by table name. It counts no statement. */
+  dumpTables() {
+    const tables = this.#selectRows(
+      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
+    );
+    return Object.fromEntries(
+      tables.map(({ name }) => [name, this.#selectRows(`SELECT * FROM ${name}`)]),
+    );
+  }
+
+  /** The bytes of the database file. sql.js reopens the database, which resets its pragmas. */
+  exportFile() {
+    return Buffer.from(this.#database.export());
   }
 }

@@ -1,0 +1,3 @@
+export function encodeJson(value) {
+  return new TextEncoder().encode(JSON.stringify(value));
+}
