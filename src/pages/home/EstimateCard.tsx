@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
+import { ProgressBar } from '../../components/graphics/ProgressBar';
 import { HeroAmount } from '../../components/hero/HeroAmount';
 import { HeroCard } from '../../components/hero/HeroCard';
 import { AppText } from '../../components/text/AppText';
@@ -8,10 +9,9 @@ import type { SalaryEstimate } from '../../domain/salary/summarizePayMonth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { SPACING } from '../../theme/metrics';
 import { BRAND_COLORS } from '../../theme/palettes';
-import { ProgressBar } from './ProgressBar';
 import { useCurrentMonthLinks } from './useCurrentMonthLinks';
 
-const { onDark, onDarkSecondary } = BRAND_COLORS;
+const { onDark, onDarkSecondary, onDarkOverlay } = BRAND_COLORS;
 
 export function EstimateCard({ estimate }: { estimate: SalaryEstimate }) {
   const { t, formatMoney, formatMonth, formatDateRange } = useLocalization();
@@ -51,8 +51,8 @@ export function EstimateCard({ estimate }: { estimate: SalaryEstimate }) {
       <HeroCard caption={captionLines.join('\n')} hasEstimateBadge>
         <HeroAmount amount={net} />
         {!isFixed && (
-          <>
-            <ProgressBar fraction={payableDayCount / workingDayCount} />
+          <View style={styles.progress}>
+            <ProgressBar fraction={payableDayCount / workingDayCount} trackColor={onDarkOverlay} />
             <View style={styles.progressLabels}>
               <AppText variant="caption" color={onDark}>
                 {payableText}
@@ -61,7 +61,7 @@ export function EstimateCard({ estimate }: { estimate: SalaryEstimate }) {
                 {t('home.projection', { amount: projectedNet })}
               </RichText>
             </View>
-          </>
+          </View>
         )}
         {notes.map((note) => (
           <AppText key={note} variant="caption" color={onDarkSecondary}>
@@ -74,6 +74,7 @@ export function EstimateCard({ estimate }: { estimate: SalaryEstimate }) {
 }
 
 const styles = StyleSheet.create({
+  progress: { gap: 10, marginTop: 6 },
   progressLabels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

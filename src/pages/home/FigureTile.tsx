@@ -2,7 +2,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { IconTile, type IconTileProps } from '../../components/graphics/IconTile';
 import { AppText } from '../../components/text/AppText';
 import { defineStyles } from '../../theme/defineStyles';
-import { RADII, SPACING } from '../../theme/metrics';
+import { RADII } from '../../theme/metrics';
 
 interface FigureTileProps extends Pick<IconTileProps, 'icon' | 'tone'> {
   figure: string;
@@ -29,9 +29,11 @@ export function FigureTile({ icon, tone, figure, caption, onPress }: FigureTileP
 const useStyles = defineStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: '30%',
     maxWidth: '100%',
-    padding: SPACING.gap,
+    paddingVertical: 14,
+    paddingStart: 14,
+    paddingEnd: 4,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },

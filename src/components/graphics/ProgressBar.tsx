@@ -3,26 +3,26 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-n
 import { ANIMATION_DURATION_MS, RADII } from '../../theme/metrics';
 import { BRAND_COLORS } from '../../theme/palettes';
 
-/** A bar on the hero card. A `fraction` above 1, from work on off days, fills it. */
-export function ProgressBar({ fraction }: { fraction: number }) {
+interface ProgressBarProps {
+  /** A value above 1 fills the bar. */
+  fraction: number;
+  trackColor: string;
+}
+
+export function ProgressBar({ fraction, trackColor }: ProgressBarProps) {
   const percent = useDerivedValue(() =>
     withTiming(Math.min(fraction, 1) * 100, { duration: ANIMATION_DURATION_MS }),
   );
   const widthStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
 
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, { backgroundColor: trackColor }]}>
       <Animated.View style={[styles.fill, widthStyle]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    marginVertical: 6,
-    borderRadius: RADII.pill,
-    backgroundColor: BRAND_COLORS.onDarkOverlay,
-    overflow: 'hidden',
-  },
+  track: { borderRadius: RADII.pill, overflow: 'hidden' },
   fill: { height: 8, borderRadius: RADII.pill, backgroundColor: BRAND_COLORS.accent },
 });
