@@ -7,14 +7,13 @@ import { selectDay, selectSalaryInputOfDate } from '../../redux/selectors/attend
 import { selectToday } from '../../redux/selectors/payMonthSelectors';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
-import { Field } from '../fields/Field';
 import { TextField } from '../fields/TextField';
 import { FormSheet } from '../sheets/FormSheet';
 import { useSheetControls } from '../sheets/sheetContexts';
 import { DayEarningsNotice } from './DayEarningsNotice';
 import { LeaveTypeField } from './LeaveTypeField';
 import { OvertimeField } from './OvertimeField';
-import { StatusPicker } from './StatusPicker';
+import { StatusField } from './StatusField';
 import { useClearDays } from './useClearDays';
 import { useDayForm } from './useDayForm';
 
@@ -63,17 +62,7 @@ export function DaySheet({ date }: { date: IsoDate }) {
         />
       }
     >
-      <Field
-        label={t('daySheet.status')}
-        hint={isFuture ? t('attendance.futureLeaveOnly') : undefined}
-        error={status ? undefined : form.getError('status')}
-      >
-        <StatusPicker
-          value={status}
-          isFuture={isFuture}
-          onSelect={(value) => form.setValue('status', value)}
-        />
-      </Field>
+      <StatusField form={form} isFuture={isFuture} />
       {status === 'leave' && (
         <LeaveTypeField
           leaveType={leaveType}

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StatusPicker } from '../../components/attendance/StatusPicker';
 import { useAttendanceWrite } from '../../components/attendance/useAttendanceWrite';
 import { useClearDays } from '../../components/attendance/useClearDays';
 import { LinkButton } from '../../components/controls/LinkButton';
+import { hideToast } from '../../components/feedback/showToast';
 import { Card } from '../../components/layout/Card';
 import { AppText } from '../../components/text/AppText';
 import type { ClassifiedDay } from '../../domain/attendance/classifyDays';
@@ -28,6 +29,8 @@ export function SelectionBar({ days, selection }: SelectionBarProps) {
   const offerUndo = useOfferUndo();
   // A second write from a double tap would replace the Undo of the first.
   const [isMarking, setIsMarking] = useState(false);
+  // An earlier write's toast would cover the status buttons.
+  useEffect(() => hideToast(), []);
 
   const selectedDays = days.filter((day) => selection.dates?.includes(day.date));
   const dates = selectedDays.map((day) => day.date);
@@ -71,16 +74,16 @@ export function SelectionBar({ days, selection }: SelectionBarProps) {
           />
         )}
       </View>
-      <StatusPicker
-        isFuture={hasFutureDay}
-        isDisabled={count === 0}
-        onSelect={(status) => void markSelection(status)}
-      />
       {hasFutureDay && (
         <AppText variant="caption" isSecondary style={styles.hint}>
           {t('attendance.futureLeaveOnly')}
         </AppText>
       )}
+      <StatusPicker
+        isFuture={hasFutureDay}
+        isDisabled={count === 0}
+        onSelect={(status) => void markSelection(status)}
+      />
     </Card>
   );
 }
@@ -97,5 +100,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.tight,
     paddingHorizontal: 4,
   },
-  hint: { paddingHorizontal: 4, paddingTop: SPACING.tight },
+  hint: { paddingHorizontal: 4, paddingBottom: SPACING.tight },
 });
