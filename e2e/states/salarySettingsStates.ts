@@ -54,6 +54,14 @@ export const salarySettingsStates = [
     },
   },
   {
+    name: 'salary-settings-end',
+    query,
+    async open(app) {
+      await openSalarySettings(app);
+      await scrollToText(app, 'contributions.esicBasis');
+    },
+  },
+  {
     name: 'salary-settings-allowance',
     query,
     async open(app) {

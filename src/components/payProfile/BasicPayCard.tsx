@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getRateField } from '../../domain/revisions/getRateField';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { WeekdayPicker } from '../controls/WeekdayPicker';
 import { AmountField } from '../fields/AmountField';
@@ -15,15 +16,14 @@ interface BasicPayCardProps {
 
 export function BasicPayCard({ form, weeklyOffsHint }: BasicPayCardProps) {
   const { t } = useTranslation();
-  const isDaily = form.values.mode === 'daily';
-  const rateName = isDaily ? 'dailyRate' : 'basicMonthly';
+  const rateField = getRateField(form.values.mode);
 
   return (
     <Card>
       <AmountField
-        {...form.bindTextField(rateName)}
-        label={t(`payProfile.${rateName}`)}
-        suffix={t(isDaily ? 'payProfile.perDay' : 'payProfile.perMonth')}
+        {...form.bindTextField(rateField)}
+        label={t(`payProfile.${rateField}`)}
+        suffix={t(rateField === 'dailyRate' ? 'payProfile.perDay' : 'payProfile.perMonth')}
       />
       <AmountField
         {...form.bindTextField('otRatePerHour')}

@@ -3,6 +3,7 @@ import type { PayComponent } from '../../models/PayComponent';
 import { salaryProfileSchema, type SalaryProfile } from '../../models/SalaryProfile';
 import type { SalaryRevision } from '../../models/SalaryRevision';
 import { isAlternateOffOnWeeklyOff } from './alternateOffs';
+import { getRateField } from './getRateField';
 import { upsertComponents } from './payComponents';
 import type { PayTerms } from './PayTerms';
 
@@ -20,10 +21,14 @@ function listChangedComponentIds(changes: PayTermChanges): number[] {
   return [...changes.savedComponents.map(({ id }) => id), ...changes.deletedComponentIds];
 }
 
+export function listChangedFields(before: SalaryProfile, after: SalaryProfile) {
+  return PROFILE_FIELDS.filter((field) => !isEqual(before[field], after[field]));
+}
+
 export function diffPayTerms(before: PayTerms, after: PayTerms): PayTermChanges {
-  const changedFields = PROFILE_FIELDS.filter(
-    (field) => !isEqual(before.profile[field], after.profile[field]),
-  );
+  const changedFields = listChangedFields(before.profile, after.profile);
+  // Another revision may have no rate for the new mode.
+  if (changedFields.includes('mode')) changedFields.push(getRateField(after.profile.mode));
   const remainingIds = after.components.map(({ id }) => id);
   return {
     profile: Object.fromEntries(changedFields.map((field) => [field, after.profile[field]])),

@@ -1,3 +1,4 @@
+import { getRateField } from '../../domain/revisions/getRateField';
 import type { RevisionSpan } from '../../domain/revisions/getRevisionSpan';
 import type { Localization } from '../../i18n/createLocalization';
 import type { SalaryRevision } from '../../models/SalaryRevision';
@@ -34,9 +35,9 @@ export function describeRate(
   { profile }: SalaryRevision,
   { t, formatMoney }: Localization,
 ): string {
-  const isDaily = profile.mode === 'daily';
-  const amount = formatMoney(isDaily ? profile.dailyRate : profile.basicMonthly, {
-    decimals: 'auto',
+  const rateField = getRateField(profile.mode);
+  const amount = formatMoney(profile[rateField], { decimals: 'auto' });
+  return t(rateField === 'dailyRate' ? 'payHistory.dailyRate' : 'payHistory.monthlyRate', {
+    amount,
   });
-  return t(isDaily ? 'payHistory.dailyRate' : 'payHistory.monthlyRate', { amount });
 }

@@ -1,15 +1,14 @@
 import Bank from 'iconsax-react-nativejs/dist/esm/Bank';
 import Health from 'iconsax-react-nativejs/dist/esm/Health';
 import type { PropsWithChildren } from 'react';
-import { Notice } from '../../../components/feedback/Notice';
+import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../../components/fields/AmountField';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { calculateFullMonth } from '../../../domain/revisions/payExamples';
-import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { DEFAULT_SALARY_PROFILE } from '../../../models/SalaryProfile';
 import { FieldGroup } from '../FieldGroup';
 import { PercentField } from '../PercentField';
 import type { SalarySettingsFieldsProps } from '../useSalarySettingsForm';
+import { ContributionExample } from './ContributionExample';
 
 const CONTRIBUTIONS = {
   pf: { icon: Bank, limitName: 'pfWageCeiling' },
@@ -27,7 +26,7 @@ export function ContributionFields({
   exampleInput,
   children,
 }: ContributionFieldsProps) {
-  const { t, formatMoney } = useLocalization();
+  const { t } = useTranslation();
   const { icon, limitName } = CONTRIBUTIONS[contribution];
   const switchName = `${contribution}Enabled` as const;
   const percentName = `${contribution}Percent` as const;
@@ -60,11 +59,7 @@ export function ContributionFields({
           />
           {children}
           {!hasError && (
-            <Notice
-              tone="info"
-              message={t('payExamples.fullMonth')}
-              figure={formatMoney(calculateFullMonth(exampleInput)[contribution])}
-            />
+            <ContributionExample contribution={contribution} exampleInput={exampleInput} />
           )}
         </FieldGroup>
       )}

@@ -35,7 +35,7 @@ function createAlternateOffsSchema(t: TFunction) {
         weekday: weekdaySchema,
         occurrences: z
           .array(z.int())
-          .min(1, limitMessage)
+          .min(1, t('employerRules.occurrencesRequired'))
           .max(MAX_ALTERNATE_OFF_COUNT, limitMessage),
       }),
     ])

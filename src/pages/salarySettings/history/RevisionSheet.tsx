@@ -13,6 +13,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { describeRate, describeSpan } from '../describeRevision';
 import { useExampleInput } from '../editor/useExampleInput';
 import { FullMonthNetNotice } from '../FullMonthNetNotice';
+import { ChangedTerms } from './ChangedTerms';
 import { DeleteRevisionSheet } from './DeleteRevisionSheet';
 import { MoveRevisionSheet } from './MoveRevisionSheet';
 
@@ -41,6 +42,7 @@ export function RevisionSheet({ span }: { span: RevisionSpan }) {
       subtitle={describeSpan(span, localization)}
     >
       <FullMonthNetNotice exampleInput={exampleInput} />
+      {span.previous && <ChangedTerms before={span.previous} after={span.revision} />}
       <RowGroup isPlain>
         <ListRow icon={Edit} title={t('payHistory.correct')} onPress={openCorrection} />
         <ListRow
