@@ -1,7 +1,7 @@
 import { MAX_PDF_EXPENSE_COUNT, type ReportFormat } from '../../models/ReportRequest';
 import type { EstimatedPayMonth, ReportRecords } from './ReportRecords';
 
-export type ReportRecordsError = 'noPay' | 'noAttendance' | 'noExpenses' | 'tooManyExpenses';
+export type ReportRecordsError = 'noAttendance' | 'noExpenses' | 'tooManyExpenses';
 
 function hasPay({ attendance, adjustments, estimate }: EstimatedPayMonth): boolean {
   const isFixed = estimate.revision.profile.mode === 'fixed';
@@ -15,7 +15,7 @@ export function findRecordsError(
 ): ReportRecordsError | null {
   switch (records.subject) {
     case 'salary':
-      return records.payMonths.some(hasPay) ? null : 'noPay';
+      return records.payMonths.some(hasPay) ? null : 'noAttendance';
     case 'attendance':
       return records.payMonths.some(({ attendance }) => attendance.length > 0)
         ? null

@@ -6,7 +6,7 @@ import { AppText } from '../../components/text/AppText';
 import { FittedText } from '../../components/text/FittedText';
 import { useServices } from '../../hooks/useServices';
 import type { CachedFile } from '../../services/FileService';
-import { SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
 interface ReportViewerProps {
@@ -56,7 +56,12 @@ export function ReportViewer({ html, file }: ReportViewerProps) {
 }
 
 const styles = StyleSheet.create({
-  preview: { flex: 1 },
+  preview: {
+    flex: 1,
+    marginHorizontal: SPACING.gutter,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+  },
   footer: { paddingHorizontal: SPACING.gutter },
   status: { minHeight: 36, justifyContent: 'center' },
   progress: {

@@ -10,7 +10,6 @@ import { SUBJECT_ICONS } from './subjectIcons';
 
 const ERROR_ICONS: Record<ReportError, Icon> = {
   noProfile: SUBJECT_ICONS.salary.icon,
-  noPay: SUBJECT_ICONS.salary.icon,
   noAttendance: SUBJECT_ICONS.attendance.icon,
   noExpenses: SUBJECT_ICONS.expenses.icon,
   tooManyExpenses: SUBJECT_ICONS.expenses.icon,

@@ -32,7 +32,7 @@ export function buildSalaryTable(
     { heading: t('reports.month'), getValue: ({ month }) => month },
     { heading: t('reportCsv.periodStart'), getValue: ({ period }) => period.start },
     { heading: t('reportCsv.periodEnd'), getValue: ({ period }) => period.end },
-    { heading: t('reportFile.status'), getValue: ({ phase }) => t(`reportCsv.phase.${phase}`) },
+    { heading: t('reportFile.status'), getValue: ({ phase }) => t(`reportFile.phase.${phase}`) },
     ...dayCountColumns,
     { heading: t('reportCsv.overtimeHours'), getValue: ({ counts }) => counts.otHours },
     ...amountColumns,

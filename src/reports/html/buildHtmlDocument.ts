@@ -44,8 +44,9 @@ export async function buildHtmlDocument(
   const fontFaces = await buildFontFaces(fonts, readFont);
   const fontFamilies = fonts.map(({ family }) => `'${family}'`).join(', ');
 
+  // With `dir="rtl"` on the root, Chromium shifts a scaled print off the edge of the paper.
   return `<!DOCTYPE html>
-<html lang="${language}" dir="${direction}">
+<html lang="${language}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -59,6 +60,6 @@ export async function buildHtmlDocument(
     ${styles}
   </style>
 </head>
-<body>${body}</body>
+<body><div dir="${direction}">${body}</div></body>
 </html>`;
 }

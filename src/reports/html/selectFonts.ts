@@ -16,9 +16,9 @@ const ALPHABETIC_FONTS: ReportFont[] = [
     files: { 500: 'inter-latin-500', 700: 'inter-latin-700' },
   },
   {
-    // Also has the currency signs, such as ₹, ₺ and ₽.
+    // Also has the currency signs other than €, such as ₹, ₺ and ₽.
     family: 'Inter Latin Extended',
-    pattern: /[\u0100-\u02FF\u1E00-\u1EFF\u20A0-\u20C0]/,
+    pattern: /[\u0100-\u02FF\u1E00-\u1EFF\u20A0-\u20AB\u20AD-\u20C0]/,
     files: { 500: 'inter-latin-ext-500', 700: 'inter-latin-ext-700' },
   },
   {

@@ -24,7 +24,8 @@ export const PAGE_STYLES = `
   header { display: grid; grid-template: 'logo title badge' 'logo subtitle badge' / 52px 1fr auto; column-gap: 16px; align-items: center; }
   header svg { grid-area: logo; width: 52px; height: 52px; }
   header h1 { grid-area: title; font-size: 24px; line-height: 30px; }
-  header small { grid-area: subtitle; }
+  header small { grid-area: subtitle; display: flex; flex-wrap: wrap; column-gap: 10px; }
+  header span + span { color: ${colors.tones.accent.foreground}; }
   header b { grid-area: badge; padding: 6px 14px; border-radius: 16px; font-size: 13px; }
 
   main { flex: 1; }
@@ -47,19 +48,20 @@ export const PAGE_STYLES = `
   .marked div { position: relative; padding-inline-start: 18px; }
   .marked i { position: absolute; top: 5px; inset-inline-start: 0; width: 10px; height: 10px; border-radius: 4px; }
 
-  .counts { display: flex; gap: ${CELL_GAP}px; padding: 14px ${PANEL_PADDING}px; border-radius: 16px; background: ${colors.field}; text-align: center; }
-  .counts p { flex: auto; }
+  .counts { display: grid; grid-template-columns: repeat(var(--columns), auto); gap: 8px ${CELL_GAP}px; overflow-wrap: normal; padding: 14px ${PANEL_PADDING}px; border-radius: 16px; background: ${colors.field}; text-align: center; }
   .counts b { font-size: 20px; line-height: 26px; }
 
   .headline { display: flex; align-items: center; justify-content: space-between; gap: 0 16px; min-height: 80px; padding: 10px ${PANEL_PADDING}px; border-radius: 16px; background: ${colors.tones.accent.tint}; font-size: 17px; }
   .headline strong { font-size: min(34px, 620px / var(--length)); line-height: 44px; white-space: nowrap; }
+
+  .shares { display: flex; gap: 2px; height: 10px; overflow: hidden; border-radius: 5px; }
 
   .notice { padding: 10px ${PANEL_PADDING}px; border-radius: 12px; font-size: ${FONT_SIZES.caption}px; }
 
   .calendar { display: grid; grid-template-columns: repeat(7, minmax(0, 1fr)); gap: 6px; text-align: center; white-space: nowrap; }
   .day { position: relative; height: 44px; padding-top: 4px; border: 1px solid transparent; border-radius: 12px; font-weight: 700; }
   .day span { display: block; font-size: 11px; line-height: 14px; }
-  .day em { position: absolute; top: -5px; inset-inline-end: -3px; padding: 0 5px; border-radius: 8px; background: ${colors.accent}; color: ${colors.onAccent}; font-size: 10px; font-style: normal; line-height: 14px; }
+  .day em { position: absolute; top: -7px; inset-inline-end: -3px; padding: 0 5px; border-radius: 8px; background: ${colors.accent}; color: ${colors.onAccent}; font-size: 10px; font-style: normal; line-height: 14px; }
   .day.blank { border-color: ${colors.divider}; }
   .day.unmarked, .legend .unmarked { border: 1px dashed ${colors.outline}; }
   .legend { display: flex; flex-wrap: wrap; justify-content: center; gap: 2px 16px; margin-top: 10px; }

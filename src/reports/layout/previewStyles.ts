@@ -6,8 +6,9 @@ const colors = PALETTES.light;
 /** A4 scaled to a phone is unreadable, so on a screen the same pages reflow into cards. */
 export const PREVIEW_STYLES = `
   @media screen {
-    body { max-width: 794px; margin: auto; padding: 0 ${SPACING.gutter}px; }
-    .page { aspect-ratio: auto; margin-bottom: ${SPACING.gap}px; padding: 32px; border-radius: ${RADII.card}px; background: ${colors.surface}; }
+    body { max-width: 794px; margin: auto; }
+    .page { aspect-ratio: auto; padding: 32px; border-radius: ${RADII.card}px; background: ${colors.surface}; }
+    .page + .page { margin-top: ${SPACING.gap}px; }
     footer { margin-top: 20px; }
   }
 
@@ -24,22 +25,23 @@ export const PREVIEW_STYLES = `
 
     .pair { grid-template-columns: minmax(0, 1fr); row-gap: 12px; }
     .names { column-gap: 16px; }
-    .counts { flex-wrap: wrap; gap: 8px; padding: 12px 10px; }
-    .counts p { min-width: 20%; }
+    .counts { display: flex; flex-wrap: wrap; gap: 8px 6px; padding: 12px 6px; }
+    .counts p { flex: 1 1 21%; }
     .counts b { font-size: 17px; line-height: 22px; }
-    .counts small { font-size: 11px; }
+    .counts small { font-size: 11px; line-height: 15px; }
     .headline { flex-wrap: wrap; min-height: 0; padding: 12px 14px; font-size: 14px; }
-    .headline strong { font-size: min(24px, 110vw / var(--length)); line-height: 34px; }
+    .headline strong { font-size: min(24px, 120vw / var(--length)); line-height: 34px; }
 
     table, thead, tbody { display: block; }
-    tr { display: flex; flex-wrap: wrap; align-items: center; column-gap: 10px; padding: 8px 0; border-bottom: 1px solid ${colors.divider}; }
+    tr { display: flex; flex-wrap: wrap; align-items: center; column-gap: 6px; padding: 8px 0; border-bottom: 1px solid ${colors.divider}; }
     tr::after { content: ''; order: 2; width: 100%; }
     thead tr { border-bottom: 2px solid ${colors.text}; }
     tbody tr:last-child { border: 0; }
     tr > th[class], tr > td[class] { width: auto; padding: 0; border: 0; }
     .title { flex: 1 1 120px; }
-    .figure { order: 1; }
+    .figure { order: 1; margin-inline-start: 6px; }
     .detail, .note { order: 3; }
+    td.detail:has(~ td:is(.detail, .note) > div) > div::after { content: '·'; margin-inline-start: 6px; }
     th.detail, th.note, td:empty { display: none; }
 
     .calendar { gap: 6px 4px; }

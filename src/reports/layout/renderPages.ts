@@ -6,25 +6,26 @@ import { paginateItems } from './paginateItems';
 
 /** A part of a report that starts on a new page, such as one pay period. */
 export interface ReportSection {
-  subtitle: string;
+  /** The period's dates, and a remark if it has not ended. */
+  subtitles: string[];
   items: PageItem[];
 }
 
 /** Every page has the title, the estimate badge, the disclaimer and its number. */
 export function renderPages(title: string, sections: ReportSection[], { t }: Localization): string {
   const logo = buildLogoSvg();
-  const pages = sections.flatMap(({ subtitle, items }) =>
-    paginateItems(items).map((blocks) => ({ subtitle, blocks })),
+  const pages = sections.flatMap(({ subtitles, items }) =>
+    paginateItems(items).map((blocks) => ({ subtitles, blocks })),
   );
 
   return pages
-    .map(({ subtitle, blocks }, index) => {
+    .map(({ subtitles, blocks }, index) => {
       const pageNumber = t('reportPdf.pageNumber', { page: index + 1, total: pages.length });
       return `<section class="page">
         <header>
           ${logo}
           <h1>${escapeHtml(title)}</h1>
-          <small>${escapeHtml(subtitle)}</small>
+          <small>${subtitles.map((text) => `<span>${escapeHtml(text)}</span>`).join(' ')}</small>
           <b class="accent">${escapeHtml(t('reportPdf.badge'))}</b>
         </header>
         <main>${blocks.map((block) => block.html).join('')}</main>

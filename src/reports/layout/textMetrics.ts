@@ -3,11 +3,14 @@
  * narrow character takes one cell of this many ems, and any other character two.
  */
 const CELL_WIDTH_EM = 0.65;
+/** Digits, punctuation, lower case, Arabic and Devanagari, without wide letters such as m and ш. */
 const NARROW_CHARACTERS =
-  /[ !'-:a-ln-vxyzß-ÿа-езийклн-ухцчъьэя\u0600-\u0632\u0637-\u06FF\u0900-\u097F\u00A0\u200E\u2066\u2069]/g;
+  /[ !'-:a-ln-vxyzß-ÿа-езийклн-ухцчъьэя\u0600-\u0632\u0637-\u06FF\u0900-\u097F\u00A0]/g;
+const ZERO_WIDTH_CHARACTERS = /[\u200B-\u200F\u2066-\u2069]/g;
 
 function countCells(text: string): number {
-  return text.length + text.replace(NARROW_CHARACTERS, '').length;
+  const visibleText = text.replace(ZERO_WIDTH_CHARACTERS, '');
+  return visibleText.length + visibleText.replace(NARROW_CHARACTERS, '').length;
 }
 
 /** In pixels, for `text` on one line. */

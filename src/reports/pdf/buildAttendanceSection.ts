@@ -14,6 +14,7 @@ import { describePeriod } from './describePeriod';
 function buildTotals(counts: DayCounts, { t, formatNumber }: Localization): Block {
   return buildCountPanel([
     { label: t('pay.workingDays'), figure: formatNumber(counts.workingDayCount) },
+    { label: t('reportPdf.offDays'), figure: formatNumber(counts.offDayCount) },
     { label: t('status.present'), figure: formatNumber(counts.presentDayCount) },
     { label: t('reportFile.halfDays'), figure: formatNumber(counts.halfDayCount) },
     { label: t('status.leave'), figure: formatNumber(counts.leaveDayCount) },
@@ -68,7 +69,7 @@ function buildDayTable(payMonth: PayMonth, localization: Localization): Table {
 export function buildAttendanceSection(payMonth: PayMonth, context: ReportContext): ReportSection {
   const { localization } = context;
   return {
-    subtitle: describePeriod(payMonth.period, context),
+    subtitles: describePeriod(payMonth.period, context),
     items: [
       ...buildNameBlocks(context),
       buildTotals(payMonth.counts, localization),

@@ -1,5 +1,5 @@
 import { sumBy } from '../../domain/collections/sumBy';
-import { sumByCategory } from '../../domain/expenses/sumByCategory';
+import { sumByCategory, type CategoryTotal } from '../../domain/expenses/sumByCategory';
 import type { ExpenseRecords } from '../../domain/reports/ReportRecords';
 import type { Localization } from '../../i18n/createLocalization';
 import { EXPENSE_KINDS, type Expense } from '../../models/Expense';
@@ -7,7 +7,7 @@ import type { MinorUnits } from '../../models/fieldSchemas';
 import { createCategoryLookup } from '../createCategoryLookup';
 import { buildTable, type TableContent } from '../layout/buildTable';
 import { buildTablePair } from '../layout/buildTablePair';
-import { buildTotalPanel } from '../layout/panelBlocks';
+import { buildShareBar, buildTotalPanel } from '../layout/panelBlocks';
 import type { ReportSection } from '../layout/renderPages';
 import type { ReportContext } from '../ReportContext';
 import { buildNameBlocks } from './buildNameBlocks';
@@ -18,12 +18,12 @@ function sumAmounts(expenses: Expense[]): MinorUnits {
 }
 
 function describeCategoryTotals(
-  { expenses, categories }: ExpenseRecords,
+  categoryTotals: CategoryTotal[],
   { t, formatMoney }: Localization,
 ): TableContent {
   return {
     columns: [{ role: 'title', heading: t('reportPdf.byCategory') }],
-    rows: sumByCategory(expenses, categories).map(({ category, total }) => ({
+    rows: categoryTotals.map(({ category, total }) => ({
       cells: [{ text: category.name, markerColor: category.color }],
       figure: formatMoney(total),
     })),
@@ -74,7 +74,8 @@ export function buildExpenseSection(
 ): ReportSection {
   const { localization } = context;
   const { t, formatMoney } = localization;
-  const { expenses } = records;
+  const { expenses, categories } = records;
+  const categoryTotals = sumByCategory(expenses, categories);
 
   const leadingBlocks = [
     ...buildNameBlocks(context),
@@ -82,13 +83,19 @@ export function buildExpenseSection(
       label: t('reportPdf.totalSpent'),
       figure: formatMoney(sumAmounts(expenses)),
     }),
+    buildShareBar(
+      categoryTotals.map(({ category, total }) => ({ color: category.color, value: total })),
+    ),
   ];
   const totalTables = buildTablePair(
-    [describeCategoryTotals(records, localization), describeKindTotals(expenses, localization)],
+    [
+      describeCategoryTotals(categoryTotals, localization),
+      describeKindTotals(expenses, localization),
+    ],
     leadingBlocks,
   );
   return {
-    subtitle: describePeriod(records.range, context),
+    subtitles: describePeriod(records.range, context),
     items: [...leadingBlocks, ...totalTables, buildTable(describeEntries(records, localization))],
   };
 }

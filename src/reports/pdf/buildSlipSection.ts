@@ -84,7 +84,7 @@ export function buildSlipSection(
     [...leadingBlocks, ...trailingBlocks],
   );
   return {
-    subtitle: describePeriod(payMonth.period, context),
+    subtitles: describePeriod(payMonth.period, context),
     items: [...leadingBlocks, ...tables, ...trailingBlocks],
   };
 }

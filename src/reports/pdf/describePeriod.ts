@@ -3,15 +3,18 @@ import type { DateRange } from '../../models/fieldSchemas';
 import type { ReportContext } from '../ReportContext';
 
 /** The dates of `period`, with a remark if it has not ended. */
-export function describePeriod(period: DateRange, { today, localization }: ReportContext): string {
+export function describePeriod(
+  period: DateRange,
+  { today, localization }: ReportContext,
+): string[] {
   const { t, formatDate, formatDateRange } = localization;
   const dates = formatDateRange(period, 'dayMonthYear');
   switch (getPeriodPhase(period, today)) {
     case 'past':
-      return dates;
+      return [dates];
     case 'running':
-      return t('reportPdf.runningPeriod', { dates, today: formatDate(today, 'dayMonth') });
+      return [dates, t('reportPdf.runningPeriod', { today: formatDate(today, 'dayMonth') })];
     case 'future':
-      return t('reportPdf.futurePeriod', { dates });
+      return [dates, t('reportFile.phase.future')];
   }
 }
