@@ -41,8 +41,8 @@ describe('the confirmation', () => {
   test('shows the record counts beside those on the phone', async () => {
     await renderWithPickedFile(backupV1);
 
-    expect(screen.getByLabelText('Expenses, This phone, 1, Backup, 5')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Marked days, This phone, 0, Backup, 22')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Expenses, Now, 1, Backup, 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Marked days, Now, 0, Backup, 22')).toBeOnTheScreen();
   });
 
   test('announces the restart for a language of the other direction', async () => {
