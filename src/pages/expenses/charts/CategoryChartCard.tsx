@@ -48,6 +48,7 @@ export function CategoryChartCard(props: CategoryChartProps) {
               title={category.name}
               total={total}
               share={formatShare(total, monthTotal, t)}
+              isShareVisible={isExpanded}
               onPress={() => onToggle(category.id)}
               style={isSelected && { backgroundColor: tint }}
             />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { deriveCategoryColors } from '../../../components/categories/deriveCategoryColors';
@@ -8,7 +9,7 @@ import type { CategoryTotal } from '../../../domain/expenses/sumByCategory';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { ANIMATION_DURATION_MS } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { DONUT_RADIUS, DONUT_THICKNESS, layOutSlices } from './chartGeometry';
+import { DONUT_RADIUS, DONUT_THICKNESS, findSliceAt, layOutSlices } from './chartGeometry';
 import { formatShare } from './formatShare';
 
 export interface CategoryChartProps {
@@ -20,6 +21,7 @@ export interface CategoryChartProps {
 
 const DIAMETER = 2 * DONUT_RADIUS;
 const VIEW_BOX = [-DONUT_RADIUS, -DONUT_RADIUS, DIAMETER, DIAMETER].join(' ');
+const MAX_TAP_DISTANCE = 10;
 const ENTERING_ANIMATION = FadeIn.duration(ANIMATION_DURATION_MS);
 
 export function CategoryDonut({ categoryTotals, selection, onToggle }: CategoryChartProps) {
@@ -31,28 +33,38 @@ export function CategoryDonut({ categoryTotals, selection, onToggle }: CategoryC
     count: categoryTotals.length,
   });
 
+  const tapGesture = Gesture.Tap()
+    .withTestId('sliceTap')
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onEnd(({ x, y }, isCompleted) => {
+      const slice = findSliceAt(categoryTotals, x, y);
+      if (isCompleted && slice) onToggle(slice.data.category.id);
+    });
+
   return (
-    <Animated.View accessible role="img" aria-label={summary} entering={ENTERING_ANIMATION}>
-      <Svg width={DIAMETER} height={DIAMETER} viewBox={VIEW_BOX}>
-        {layOutSlices(categoryTotals).map(({ data, path }) => (
-          <Path
-            key={data.category.id}
-            d={path}
-            fill={deriveCategoryColors(data.category.color, colorScheme).fill}
-            opacity={!selection || selection === data ? 1 : 0.22}
-            onPress={() => onToggle(data.category.id)}
-          />
-        ))}
-      </Svg>
-      <View style={styles.center}>
-        <FittedText variant="caption" isSecondary isCentered>
-          {selection ? formatShare(selection.total, monthTotal, t) : t('expenseCharts.spent')}
-        </FittedText>
-        <FittedText variant="heading" isCentered isTabular>
-          {formatMoney(selection?.total ?? monthTotal, { decimals: 'auto' })}
-        </FittedText>
-      </View>
-    </Animated.View>
+    <GestureDetector gesture={tapGesture} touchAction="pan-y">
+      <Animated.View accessible role="img" aria-label={summary} entering={ENTERING_ANIMATION}>
+        <Svg width={DIAMETER} height={DIAMETER} viewBox={VIEW_BOX}>
+          {layOutSlices(categoryTotals).map(({ data, path }) => (
+            <Path
+              key={data.category.id}
+              d={path}
+              fill={deriveCategoryColors(data.category.color, colorScheme).fill}
+              opacity={!selection || selection === data ? 1 : 0.22}
+            />
+          ))}
+        </Svg>
+        <View style={styles.center}>
+          <FittedText variant="caption" isSecondary isCentered>
+            {selection ? formatShare(selection.total, monthTotal, t) : t('expenseCharts.spent')}
+          </FittedText>
+          <FittedText variant="heading" isCentered isTabular>
+            {formatMoney(selection?.total ?? monthTotal, { decimals: 'auto' })}
+          </FittedText>
+        </View>
+      </Animated.View>
+    </GestureDetector>
   );
 }
 

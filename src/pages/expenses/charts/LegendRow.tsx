@@ -11,8 +11,9 @@ interface LegendRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   marker: ReactNode;
   title: string;
   total: MinorUnits;
-  /** A formatted percentage, for a screen reader. */
+  /** A formatted percentage. A screen reader says it even if it is not visible. */
   share: string;
+  isShareVisible?: boolean;
 }
 
 export function LegendRow({
@@ -20,6 +21,7 @@ export function LegendRow({
   title,
   total,
   share,
+  isShareVisible,
   style,
   ...touchableProps
 }: LegendRowProps) {
@@ -39,6 +41,13 @@ export function LegendRow({
           {value}
         </AppText>
       </View>
+      {isShareVisible && (
+        <View style={styles.share}>
+          <AppText variant="caption" isSecondary isTabular>
+            {share}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -56,4 +65,5 @@ const styles = StyleSheet.create({
   marker: { width: 14, alignItems: 'center' },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
   title: { flexGrow: 1, flexShrink: 1 },
+  share: { minWidth: 40, alignItems: 'flex-end' },
 });

@@ -5,7 +5,7 @@ import { ANIMATION_DURATION_MS } from '../../../theme/metrics';
 import { MAX_BAR_HEIGHT } from './chartGeometry';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
-const BAR_WIDTH = 15;
+const BAR_WIDTH = 14;
 
 export function TrendBar({ height, color }: { height: number; color: string }) {
   const animatedHeight = useSharedValue(0);

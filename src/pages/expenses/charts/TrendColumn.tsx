@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
+import { Divider } from '../../../components/layout/Divider';
 import { FittedText } from '../../../components/text/FittedText';
 import type { MonthBalance } from '../../../domain/expenses/calculateMonthBalance';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
@@ -40,10 +41,12 @@ export function TrendColumn({ balance, maxAmount, isSelected, onSelect }: TrendC
         <TrendBar height={getBarHeight(incomeTotal, maxAmount)} color={BRAND_COLORS.incomeBar} />
         <TrendBar height={getBarHeight(expenseTotal, maxAmount)} color={BRAND_COLORS.accent} />
       </View>
+      <Divider />
       <FittedText
         variant={isSelected ? 'captionStrong' : 'caption'}
         isSecondary={!isSelected}
         isCentered
+        style={styles.month}
       >
         {formatMonth(month, 'shortMonth')}
       </FittedText>
@@ -52,7 +55,8 @@ export function TrendColumn({ balance, maxAmount, isSelected, onSelect }: TrendC
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: 4, paddingHorizontal: 2 },
-  bars: { flexDirection: 'row', justifyContent: 'center', gap: 3, pointerEvents: 'none' },
-  unselectedBars: { opacity: 0.45 },
+  column: { flex: 1, paddingHorizontal: 3 },
+  month: { marginTop: 4 },
+  bars: { flexDirection: 'row', justifyContent: 'center', gap: 2, pointerEvents: 'none' },
+  unselectedBars: { opacity: 0.55 },
 });

@@ -1,5 +1,5 @@
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
-import MoneyRecive from 'iconsax-react-nativejs/dist/esm/MoneyRecive';
+import WalletAdd1 from 'iconsax-react-nativejs/dist/esm/WalletAdd1';
 import { Button } from '../../../components/controls/Button';
 import { RecordsPlaceholder } from '../../../components/feedback/RecordsPlaceholder';
 import { ListRow } from '../../../components/rows/ListRow';
@@ -36,7 +36,7 @@ export function OtherIncomeSheet({ month }: { month: IsoMonth }) {
         {entries?.map((entry) => (
           <ListRow
             key={entry.id}
-            icon={MoneyRecive}
+            icon={WalletAdd1}
             tone="success"
             title={entry.note ?? t('monthBalance.income')}
             figure={formatMoney(entry.amount)}
