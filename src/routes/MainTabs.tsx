@@ -8,7 +8,8 @@ import { TabBar } from './TabBar';
 
 export const MainTabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
-  screenOptions: { headerShown: false, freezeOnBlur: true },
+  // `freezeOnBlur` stays off: a store update to a frozen tab can make React render without end.
+  screenOptions: { headerShown: false },
   screens: {
     Home: HomeScreen,
     Calendar: CalendarScreen,
