@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { defineStyles } from '../../theme/defineStyles';
-import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../../theme/metrics';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { ProgressBar } from '../graphics/ProgressBar';
 import { AppText } from '../text/AppText';
 
 /** `fraction` runs from 0 to 1. */
 export function RestoreProgress({ fraction }: { fraction: number }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { colors } = useTheme();
   const percent = Math.floor(fraction * 100);
-  const widthStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%`, { duration: ANIMATION_DURATION_MS }),
-  }));
 
   return (
     <View
@@ -32,17 +29,13 @@ export function RestoreProgress({ fraction }: { fraction: number }) {
           {t('common.percent', { percent })}
         </AppText>
       </View>
-      <View style={styles.track}>
-        <Animated.View style={[styles.fill, widthStyle]} />
-      </View>
+      <ProgressBar fraction={fraction} trackColor={colors.field} />
     </View>
   );
 }
 
-const useStyles = defineStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { minHeight: SIZES.control, justifyContent: 'center', gap: SPACING.tight },
   labels: { flexDirection: 'row', gap: SPACING.tight },
   title: { flex: 1 },
-  track: { height: 8, borderRadius: RADII.pill, backgroundColor: colors.field },
-  fill: { height: 8, borderRadius: RADII.pill, backgroundColor: colors.accent },
-}));
+});
