@@ -211,10 +211,14 @@ describe('without records', () => {
     expect(screen.getByRole('radio', { name: 'Date range' })).toBeVisible();
   });
 
-  test('a slip without a salary profile offers to set one up', async () => {
+  test('a slip without a salary profile appears once the user sets one up', async () => {
     await openReport('Salary slip', { revisions: [] });
 
-    expect(screen.getByRole('button', { name: 'Set up salary' })).toBeVisible();
+    await pressButton('Set up salary');
+    await fillField('Basic pay', '26000');
+    await pressButton('Save');
+
+    expect(readPreview()).toContain('Estimated net pay ₹21,000.00');
   });
 });
 

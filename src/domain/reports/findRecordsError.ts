@@ -1,12 +1,8 @@
 import { MAX_PDF_EXPENSE_COUNT, type ReportFormat } from '../../models/ReportRequest';
-import type { EstimatedPayMonth, ReportRecords } from './ReportRecords';
+import { hasRecordedPay } from '../salary/hasRecordedPay';
+import type { ReportRecords } from './ReportRecords';
 
 export type ReportRecordsError = 'noAttendance' | 'noExpenses' | 'tooManyExpenses';
-
-function hasPay({ attendance, adjustments, estimate }: EstimatedPayMonth): boolean {
-  const isFixed = estimate.revision.profile.mode === 'fixed';
-  return isFixed || attendance.length > 0 || adjustments.length > 0;
-}
 
 /** Why `records` cannot become a report, or null if they can. */
 export function findRecordsError(
@@ -15,7 +11,7 @@ export function findRecordsError(
 ): ReportRecordsError | null {
   switch (records.subject) {
     case 'salary':
-      return records.payMonths.some(hasPay) ? null : 'noAttendance';
+      return records.payMonths.some(hasRecordedPay) ? null : 'noAttendance';
     case 'attendance':
       return records.payMonths.some(({ attendance }) => attendance.length > 0)
         ? null

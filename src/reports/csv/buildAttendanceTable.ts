@@ -2,7 +2,7 @@ import type { ClassifiedDay } from '../../domain/attendance/classifyDays';
 import { listWeekdays } from '../../domain/dates/isoDates';
 import type { AttendanceRecords } from '../../domain/reports/ReportRecords';
 import type { Localization } from '../../i18n/createLocalization';
-import { createCsvTable, type CsvTable } from './CsvTable';
+import { createCsvTable, type CsvTable } from './createCsvTable';
 
 function describeStatus({ record, isOffDay, isUnmarked }: ClassifiedDay, { t }: Localization) {
   if (record) return t(`status.${record.status}`);

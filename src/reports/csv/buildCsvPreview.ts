@@ -3,7 +3,7 @@ import { RADII } from '../../theme/metrics';
 import { PALETTES } from '../../theme/palettes';
 import type { HtmlContent } from '../html/buildHtmlDocument';
 import { escapeHtml } from '../html/escapeHtml';
-import type { CsvTable } from './CsvTable';
+import type { CsvTable } from './createCsvTable';
 
 const MAX_PREVIEW_ROW_COUNT = 200;
 const NUMBER_PATTERN = /^\d+(\.\d+)?$/;

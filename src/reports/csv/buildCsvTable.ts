@@ -3,7 +3,7 @@ import type { Localization } from '../../i18n/createLocalization';
 import { buildAttendanceTable } from './buildAttendanceTable';
 import { buildExpenseTable } from './buildExpenseTable';
 import { buildSalaryTable } from './buildSalaryTable';
-import type { CsvTable } from './CsvTable';
+import type { CsvTable } from './createCsvTable';
 
 export function buildCsvTable(records: ReportRecords, localization: Localization): CsvTable {
   switch (records.subject) {

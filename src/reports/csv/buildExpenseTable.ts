@@ -1,7 +1,7 @@
 import type { ExpenseRecords } from '../../domain/reports/ReportRecords';
 import type { Localization } from '../../i18n/createLocalization';
 import { createCategoryLookup } from '../createCategoryLookup';
-import { createCsvTable, formatCsvAmount, type CsvTable } from './CsvTable';
+import { createCsvTable, formatCsvAmount, type CsvTable } from './createCsvTable';
 
 /** One row for each expense. */
 export function buildExpenseTable(

@@ -1,7 +1,7 @@
 import type { EstimatedPayMonth, SalaryRecords } from '../../domain/reports/ReportRecords';
 import type { Localization } from '../../i18n/createLocalization';
 import { PAY_DAY_COUNTS } from '../payDayCounts';
-import { createCsvTable, formatCsvAmount, type CsvColumn, type CsvTable } from './CsvTable';
+import { createCsvTable, formatCsvAmount, type CsvColumn, type CsvTable } from './createCsvTable';
 
 const AMOUNT_COLUMNS = [
   { labelKey: 'pay.earnedBasic', field: 'earnedBasic' },

@@ -1,5 +1,5 @@
 import { unparse } from 'papaparse';
-import type { CsvTable } from './CsvTable';
+import type { CsvTable } from './createCsvTable';
 
 /** Excel reads a file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
