@@ -1,4 +1,6 @@
 import { createTestServices } from '../../../test/createTestServices';
+import { createTestTelemetry } from '../../../test/createTestTelemetry';
+import { handleReminderResponse } from '../notifications/handleReminderResponse';
 import { applyStoredAnalyticsChoice } from './applyStoredAnalyticsChoice';
 
 afterEach(() => jest.restoreAllMocks());
@@ -29,3 +31,22 @@ test('leaves the choice unknown when the database fails to open', async () => {
 
   expect(services.telemetry.isEnabled).toBeNull();
 });
+
+test.each([
+  { analyticsEnabled: true, expected: [{ name: 'reminder_answered' }] },
+  { analyticsEnabled: false, expected: [] },
+])(
+  'applies analyticsEnabled $analyticsEnabled to a reminder task that starts at once',
+  async ({ analyticsEnabled, expected }) => {
+    const telemetry = createTestTelemetry();
+    const records = { settings: { analyticsEnabled } };
+    const services = await createTestServices({ records, telemetry });
+    const notification = { date: 1_801_420_140, request: { identifier: 'attendance-reminder-0' } };
+    jest.useFakeTimers();
+
+    void applyStoredAnalyticsChoice(services);
+    await handleReminderResponse(services, { actionIdentifier: 'half', notification });
+
+    expect(await telemetry.listQueuedEvents()).toEqual(expected);
+  },
+);

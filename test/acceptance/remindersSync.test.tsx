@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { serializeBackup } from '../../src/domain/backup/serializeBackup';
+import { buildAppRecords } from '../builders';
+import { createFakeReminderScheduler } from '../fakes/createFakeReminderScheduler';
+import { renderApp } from '../renderApp';
+import { returnToForeground } from '../returnToForeground';
+import { openTab, pressButton, pressControl } from '../userActions';
+
+const REMINDER = { enabled: true, time: '19:00', weekdays: [1, 2, 3, 4, 5] };
+
+async function renderWithScheduleSpy() {
+  const services = await renderApp({ records: { reminder: REMINDER } });
+  return { ...services, schedule: jest.spyOn(services.reminderScheduler, 'schedule') };
+}
+
+async function restoreReminder({ fileService, clock }) {
+  const json = serializeBackup(buildAppRecords({ reminder: REMINDER }), clock.now);
+  fileService.pickedBytes = new TextEncoder().encode(json);
+  await openTab('Settings');
+  await pressButton(/^Backup & Restore/);
+  await pressButton(/^Restore a backup/);
+  await pressButton('Replace all data');
+}
+
+test('schedules the stored reminder at launch', async () => {
+  const { reminderScheduler } = await renderApp({ records: { reminder: REMINDER } });
+
+  expect(reminderScheduler.scheduled).toEqual({
+    reminder: REMINDER,
+    content: {
+      title: 'Did you work today?',
+      body: 'Mark your day in one tap.',
+      actionLabels: { present: 'Present', absent: 'Absent', half: 'Half Day' },
+      channelName: 'Attendance reminders',
+    },
+  });
+});
+
+test('reschedules after a change of language', async () => {
+  const { schedule } = await renderWithScheduleSpy();
+  await openTab('Settings');
+  await pressButton(/^Language/);
+
+  await pressControl('radio', /Español/);
+
+  expect(schedule).toHaveBeenCalledTimes(1);
+});
+
+test('reschedules when a reload finds another time zone', async () => {
+  const { schedule, deviceSettings } = await renderWithScheduleSpy();
+  deviceSettings.locale = { ...deviceSettings.locale, timeZone: 'Asia/Dubai' };
+
+  await pressControl('radio', 'Present');
+
+  expect(schedule).toHaveBeenCalledTimes(1);
+});
+
+test('does not reschedule after an unrelated write', async () => {
+  const { schedule } = await renderWithScheduleSpy();
+
+  await pressControl('radio', 'Present');
+
+  expect(schedule).not.toHaveBeenCalled();
+});
+
+test('reschedules on return to the foreground', async () => {
+  const { schedule } = await renderWithScheduleSpy();
+
+  await returnToForeground();
+
+  expect(schedule).toHaveBeenCalledTimes(1);
+});
+
+test('shows a toast when scheduling fails', async () => {
+  const { schedule } = await renderWithScheduleSpy();
+  schedule.mockRejectedValueOnce(new Error('Injected failure in schedule'));
+
+  await returnToForeground();
+
+  expect(screen.getByText(/^Couldn’t update your reminder/)).toBeOnTheScreen();
+});
+
+test('requests permission for a restored reminder, and schedules it', async () => {
+  const reminderScheduler = createFakeReminderScheduler({ permission: 'undetermined' });
+  const services = await renderApp({ records: {}, reminderScheduler });
+
+  await restoreReminder(services);
+
+  expect(reminderScheduler.scheduled.reminder).toEqual(REMINDER);
+});
+
+test('switches off a restored reminder that has no permission', async () => {
+  const reminderScheduler = createFakeReminderScheduler({ permission: 'denied' });
+  const services = await renderApp({ records: {}, reminderScheduler });
+
+  await restoreReminder(services);
+
+  const storedReminder = await services.repository.read((tables) => tables.reminder.get());
+  expect(storedReminder).toEqual({ ...REMINDER, enabled: false });
+});
