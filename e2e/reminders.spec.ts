@@ -10,7 +10,9 @@ function getSimulatedReminder(page) {
   return page.getByRole('alertdialog', { name: 'Simulated reminder' });
 }
 
-test('acceptance check 7: Half Day on the simulated reminder shows today as H', async ({ page }) => {
+test('acceptance check 7: Half Day on the simulated reminder shows today as H', async ({
+  page,
+}) => {
   await page.clock.install({ time: new Date('2027-01-21T18:50') });
   const app = await openPreview(page, { scenario: 'empty' });
   await switchReminderOn(app);

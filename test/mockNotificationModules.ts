@@ -1,8 +1,4 @@
-jest.mock(
-  'expo-notifications',
-  () => jest.requireActual('./fakes/fakeNotificationSystem').fakeNotifications,
-);
-jest.mock(
-  'expo-task-manager',
-  () => jest.requireActual('./fakes/fakeNotificationSystem').fakeTaskManager,
-);
+import { mockNotifications, mockTaskManager } from './fakes/fakeNotificationSystem';
+
+jest.mock('expo-notifications', () => mockNotifications);
+jest.mock('expo-task-manager', () => mockTaskManager);

@@ -23,11 +23,11 @@ beforeEach(() => {
   Object.assign(system, createInitialState());
 });
 
-export const fakeTaskManager = {
+export const mockTaskManager = {
   defineTask: (name, executor) => system.definedTasks.set(name, executor),
 };
 
-export const fakeNotifications = {
+export const mockNotifications = {
   // The real module cannot load under Jest's Android preset, which lacks a native module for it.
   DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
   AndroidImportance: { NONE: 2, HIGH: 6 },

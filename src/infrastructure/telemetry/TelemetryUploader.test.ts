@@ -89,6 +89,17 @@ describe('when the server accepts', () => {
     expect(body.events).toEqual([{ name: 'slip_generated' }]);
   });
 
+  test('collects later events for 10 seconds', async () => {
+    const telemetry = startTelemetry();
+    await jest.runAllTimersAsync();
+
+    telemetry.track('slip_generated');
+    const { delaySeconds } = await receiveNextRequest();
+    await waitForEmptyQueue(telemetry);
+
+    expect(delaySeconds).toBe(10);
+  });
+
   test('waits while offline, and sends after reconnecting', async () => {
     const telemetry = createTestTelemetry({ endpointUrl: server.url });
     telemetry.setEnabled(true);
@@ -124,7 +135,7 @@ describe('when the server refuses', () => {
       delays.push((await refuseNextRequest()).delaySeconds);
     }
 
-    expect(delays).toEqual([10, 30, 60, 120, 240, 480, 900, 900]);
+    expect(delays).toEqual([1, 30, 60, 120, 240, 480, 900, 900]);
   });
 
   test('resets the retry delay after an accepted batch', async () => {

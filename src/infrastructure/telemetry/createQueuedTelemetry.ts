@@ -5,6 +5,9 @@ import { telemetryEventSchema } from './TelemetryEvent';
 import { TelemetryQueue } from './TelemetryQueue';
 import { TelemetryUploader, type UploadOptions } from './TelemetryUploader';
 
+/** Shorter than the batch delay, because many sessions last only a few seconds. */
+const LAUNCH_DELAY_MS = 1000;
+
 export interface QueuedTelemetry extends Telemetry {
   /** Resolves when the events recorded so far are stored. */
   waitForWrites(): Promise<void>;
@@ -53,7 +56,7 @@ export function createQueuedTelemetry({
     setEnabled(isEnabled) {
       if (isEnabled && endpointUrl) {
         uploader ??= new TelemetryUploader(queue, { endpointUrl, client, connectivity });
-        uploader.scheduleUpload();
+        uploader.scheduleUpload(LAUNCH_DELAY_MS);
       } else {
         clearQueue().catch(logFailure);
         uploader = null;

@@ -42,7 +42,7 @@ export function ReminderRows({ reminder }: { reminder: ReminderSetting }) {
       <ListRow
         icon={Clock}
         title={t('reminders.time')}
-        figure={formatTime(reminder.time)}
+        value={formatTime(reminder.time)}
         onPress={pickTime}
       />
     </RowGroup>

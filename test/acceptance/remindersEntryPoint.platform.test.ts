@@ -1,0 +1,31 @@
+import '../mockNotificationModules';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createDeviceServices } from '../../src/infrastructure/createDeviceServices';
+import { createTestServices } from '../createTestServices';
+import { pressAction } from '../fakes/fakeNotificationSystem';
+
+jest.mock('../../src/infrastructure/createDeviceServices', () => ({
+  createDeviceServices: jest.fn(),
+}));
+jest.mock('../../src/App', () => ({}));
+jest.mock('expo', () => ({ registerRootComponent: jest.fn() }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isInternetReachable: false }),
+  addNetworkStateListener: jest.fn(),
+}));
+
+test('the entry module alone writes and reports an answer, without mounting the app', async () => {
+  const services = await createTestServices({ records: {} });
+  createDeviceServices.mockImplementation((telemetry) => Object.assign(services, { telemetry }));
+  process.env.EXPO_PUBLIC_TELEMETRY_URL = 'unused:';
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+  const request = { identifier: 'attendance-reminder-3' };
+
+  jest.requireActual('../../index');
+  await pressAction({ date: services.clock.now.getTime(), request }, 'half');
+  await services.telemetry.waitForWrites();
+
+  const attendance = await services.repository.read((tables) => tables.attendance.listAll());
+  expect(attendance).toMatchObject([{ date: '2026-09-30', status: 'half' }]);
+  expect(await AsyncStorage.getItem('telemetryQueue')).toBe('[{"name":"reminder_answered"}]');
+});
