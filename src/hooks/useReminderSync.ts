@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { showToast } from '../components/feedback/showToast';
 import { buildReminderContent } from '../i18n/buildReminderContent';
@@ -18,14 +18,10 @@ export function useReminderSync(): void {
   const dispatch = useAppDispatch();
   const reminder = useAppSelector(selectReminder);
   const { timeZone } = useAppSelector(selectDeviceLocale);
-  const wasEnabledRef = useRef(reminder?.enabled);
 
-  const syncSchedule = useEffectEvent(async () => {
-    // A restored backup can switch the reminder on, on a phone that has never been asked.
-    const canPrompt = !wasEnabledRef.current;
-    wasEnabledRef.current = reminder?.enabled;
+  const syncSchedule = useEffectEvent(async (options: { canPrompt: boolean }) => {
     try {
-      const result = await dispatch(syncReminder(buildReminderContent(t), { canPrompt }));
+      const result = await dispatch(syncReminder(buildReminderContent(t), options));
       if (result === 'permissionDenied') {
         showToast({ type: 'error', message: t('reminders.blocked.switchedOff') });
       }
@@ -36,9 +32,10 @@ export function useReminderSync(): void {
   });
 
   useEffect(() => {
-    void syncSchedule();
+    void syncSchedule({ canPrompt: true });
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') void syncSchedule();
+      // Closing the permission prompt is itself a return to the foreground.
+      if (status === 'active') void syncSchedule({ canPrompt: false });
     });
     return () => subscription.remove();
   }, [reminder, language, timeZone]);

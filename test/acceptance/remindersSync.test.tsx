@@ -98,3 +98,14 @@ test('switches off a restored reminder that has no permission', async () => {
   const storedReminder = await services.repository.read((tables) => tables.reminder.get());
   expect(storedReminder).toEqual({ ...REMINDER, enabled: false });
 });
+
+test.each([
+  ['has never been asked', 1, {}],
+  ['granted permission earlier', 0, { notificationsBlocked: false }],
+])('at launch on a phone that %s, shows %i prompts', async (_description, expectedCount, flags) => {
+  const reminderScheduler = createFakeReminderScheduler({ permission: 'undetermined' });
+
+  await renderApp({ records: { reminder: REMINDER }, flags, reminderScheduler });
+
+  expect(reminderScheduler.promptCount).toBe(expectedCount);
+});

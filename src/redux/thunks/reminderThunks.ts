@@ -10,7 +10,7 @@ type SyncResult = 'scheduled' | 'cancelled' | 'superseded' | 'permissionDenied';
 
 function savePermission(isGranted: boolean): AppThunk {
   return async (dispatch, getState) => {
-    const { notificationsBlocked = false } = selectFlags(getState());
+    const { notificationsBlocked } = selectFlags(getState());
     const isBlocked = !isGranted;
     if (isBlocked !== notificationsBlocked) {
       await dispatch(updateFlags({ notificationsBlocked: isBlocked }));
@@ -32,8 +32,8 @@ export function updateReminder(changes: Partial<ReminderSetting>): AppThunk {
 export function enableReminder(content: ReminderContent): AppThunk {
   return async (dispatch, _getState, { reminderScheduler }) => {
     const isGranted = await reminderScheduler.requestPermission(content);
-    await dispatch(savePermission(isGranted));
     if (isGranted) await dispatch(updateReminder({ enabled: true }));
+    await dispatch(savePermission(isGranted));
   };
 }
 
@@ -44,15 +44,20 @@ export function syncReminder(
 ): AppThunk<SyncResult> {
   return async (dispatch, getState, { reminderScheduler }) => {
     const reminder = selectReminder(getState());
+    const { notificationsBlocked } = selectFlags(getState());
     if (!reminder?.enabled) {
       await reminderScheduler.cancelAll();
-      if (await reminderScheduler.hasPermission()) await dispatch(savePermission(true));
+      if (notificationsBlocked && (await reminderScheduler.hasPermission())) {
+        await dispatch(savePermission(true));
+      }
       return 'cancelled';
     }
 
-    const isGranted = canPrompt
-      ? await reminderScheduler.requestPermission(content)
-      : await reminderScheduler.hasPermission();
+    // A restored backup can switch the reminder on for a phone that has never been asked.
+    const isGranted =
+      canPrompt && notificationsBlocked === undefined
+        ? await reminderScheduler.requestPermission(content)
+        : await reminderScheduler.hasPermission();
     if (selectReminder(getState()) !== reminder) return 'superseded';
 
     if (isGranted) await reminderScheduler.schedule(reminder, content);
