@@ -312,7 +312,7 @@ describe('several causes', () => {
     expect(JSON.stringify(input)).toBe(serializedInput);
   });
 
-  test('searches 200 quantities of days and hours in at most 30 engine runs', () => {
+  test('searches all days and hours in at most 30 engine runs', () => {
     const calculateSalary = jest.spyOn(salaryEngine, 'calculateSalary');
 
     listCauseGroups(input, { net: 27_000_00 });

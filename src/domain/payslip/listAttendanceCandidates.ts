@@ -1,5 +1,6 @@
 import type { AttendanceMark } from '../../models/AttendanceDay';
 import type { ClassifiedDay } from '../attendance/classifyDays';
+import { listUnmarkedDates } from '../attendance/listUnmarkedDates';
 import { calculateSalary } from '../salary/calculateSalary';
 import { projectSalary } from '../salary/projectSalary';
 import type { SalaryInput } from '../salary/SalaryInput';
@@ -13,9 +14,12 @@ function assumeProjection(input: SalaryInput, days: ClassifiedDay[]): Candidate 
 }
 
 function assumeUnmarkedDaysWorked(input: SalaryInput, days: ClassifiedDay[]): Candidate | null {
-  const marks = days
-    .filter((day) => day.isUnmarked)
-    .map(({ date }): AttendanceMark => ({ date, status: 'present', leaveType: null, otHours: 0 }));
+  const marks = listUnmarkedDates(days).map((date): AttendanceMark => ({
+    date,
+    status: 'present',
+    leaveType: null,
+    otHours: 0,
+  }));
   if (marks.length === 0) return null;
   return {
     cause: { type: 'unmarkedDays', dayCount: marks.length },

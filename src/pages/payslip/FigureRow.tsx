@@ -29,7 +29,7 @@ const INPUT_WIDTHS = { regular: 116, wide: 152 };
 const MAX_REGULAR_TEXT_LENGTH = 9;
 
 export function FigureRow({ line, form, breakdown }: FigureRowProps) {
-  const { t, formatMoney, formatNumber } = useLocalization();
+  const { t, currency, formatMoney, formatNumber } = useLocalization();
   const { fontScale } = useWindowDimensions();
   const binding = form.bindTextField(line);
   const value = form.parseLine(line);
@@ -64,6 +64,7 @@ export function FigureRow({ line, form, breakdown }: FigureRowProps) {
             isEndAligned
             label={label}
             hint={hint}
+            placeholder={isDayCount ? t('salary.days.title') : currency}
             inputMode="decimal"
             onSubmitEditing={form.submit}
           />
@@ -76,7 +77,13 @@ export function FigureRow({ line, form, breakdown }: FigureRowProps) {
 
 const styles = StyleSheet.create({
   container: { gap: 6, paddingVertical: 10 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.tight },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: SPACING.tight,
+  },
   description: {
     flexGrow: 1,
     flexBasis: 120,

@@ -35,7 +35,9 @@ export function PayslipEditor({ estimate, payslip }: PayslipEditorProps) {
 
   async function deleteAndOfferUndo(storedPayslip: Payslip) {
     const { ok } = await runWrite(deletePayslip(storedPayslip.month));
-    if (ok) offerUndo(t('payslip.removed'), savePayslip(storedPayslip));
+    if (!ok) return;
+    goBack();
+    offerUndo(t('payslip.removed'), savePayslip(storedPayslip));
   }
 
   return (

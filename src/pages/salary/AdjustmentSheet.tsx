@@ -93,11 +93,7 @@ export function AdjustmentSheet({ month, initialKind, adjustment }: AdjustmentSh
         label={t('common.name')}
         characterLimit={MAX_PAY_ITEM_NAME_LENGTH}
       />
-      <NameSuggestions
-        kind={form.values.kind}
-        name={form.values.name}
-        onSelect={(name) => form.setValue('name', name)}
-      />
+      <NameSuggestions kind={form.values.kind} onSelect={(name) => form.setValue('name', name)} />
       <AmountField
         {...form.bindTextField('amount')}
         label={t('common.amount')}

@@ -13,7 +13,7 @@ const GROUP_APPEARANCES = {
   offDayWork: { titleKey: 'salary.days.offDayWork', tone: STATUS_TONES.present },
   absent: { titleKey: 'status.absent', tone: STATUS_TONES.absent },
   unpaidLeave: { titleKey: 'salary.days.unpaidLeave', tone: STATUS_TONES.leave },
-  unmarked: { titleKey: 'salary.days.unmarked', tone: 'neutral' },
+  unmarked: { titleKey: 'attendance.notMarked', tone: 'neutral' },
   beforeJoining: { titleKey: 'salary.days.beforeJoining', tone: 'neutral' },
   remaining: { titleKey: 'salary.days.remaining', tone: 'neutral' },
 } as const;

@@ -52,7 +52,7 @@ export function DaysSection({ days, estimate: { input, breakdown } }: DaysSectio
             figure={formatSignedNumber(terms.lengthCorrection)}
           />
         )}
-        {terms && paidDayCount !== payableDayCount && (
+        {terms && (
           <TotalRow
             title={t('salary.days.paid')}
             figure={t('salary.days.share', { part: paidDayCount, total: divisor })}

@@ -6,6 +6,8 @@ import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { Notice } from '../../components/feedback/Notice';
 import { ListRow } from '../../components/rows/ListRow';
 import { RowGroup } from '../../components/rows/RowGroup';
+import type { ClassifiedDay } from '../../domain/attendance/classifyDays';
+import { listUnmarkedDates } from '../../domain/attendance/listUnmarkedDates';
 import type { PeriodPhase } from '../../domain/dates/payPeriods';
 import type { SalaryEstimate } from '../../domain/salary/summarizePayMonth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -13,14 +15,19 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 interface EstimateNoticesProps {
   estimate: SalaryEstimate;
   phase: PeriodPhase;
+  days: ClassifiedDay[];
 }
 
 /** The conditions that make the net differ from what the days worked so far would suggest. */
-export function EstimateNotices({ estimate: { input, breakdown }, phase }: EstimateNoticesProps) {
+export function EstimateNotices({
+  estimate: { input, breakdown },
+  phase,
+  days,
+}: EstimateNoticesProps) {
   const { t, formatMoney, formatDate } = useLocalization();
   const navigation = useNavigation();
-  const { gross, deductionTotal, periodStart, futurePaidLeaveDayCount, unmarkedDayCount } =
-    breakdown;
+  const { gross, deductionTotal, periodStart, futurePaidLeaveDayCount } = breakdown;
+  const unmarkedDates = listUnmarkedDates(days);
   const dependsOnAttendance = input.profile.mode !== 'fixed';
 
   return (
@@ -46,14 +53,19 @@ export function EstimateNotices({ estimate: { input, breakdown }, phase }: Estim
           message={t('pay.futureLeave', { count: futurePaidLeaveDayCount })}
         />
       )}
-      {dependsOnAttendance && unmarkedDayCount > 0 && (
+      {dependsOnAttendance && unmarkedDates.length > 0 && (
         <RowGroup>
           <ListRow
             icon={CalendarEdit}
             tone="warning"
-            title={t('salary.unmarked', { count: unmarkedDayCount })}
-            subtitle={t('salary.unmarkedHint')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
+            title={t('home.unmarked', { count: unmarkedDates.length })}
+            subtitle={t('home.unmarkedIsAbsent')}
+            onPress={() =>
+              navigation.navigate('Tabs', {
+                screen: 'Calendar',
+                params: { selectedDates: unmarkedDates },
+              })
+            }
           />
         </RowGroup>
       )}

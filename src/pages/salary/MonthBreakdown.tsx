@@ -18,7 +18,7 @@ export function MonthBreakdown({ payMonth }: { payMonth: PayMonth }) {
       {(payslip !== null || phase === 'past') && (
         <PayslipResultRow input={estimate.input} payslip={payslip} />
       )}
-      <EstimateNotices estimate={estimate} phase={phase} />
+      <EstimateNotices estimate={estimate} phase={phase} days={days} />
       <EarningsSection estimate={estimate} />
       <DeductionsSection estimate={estimate} />
       <NetPayCard month={month} net={estimate.breakdown.net} />

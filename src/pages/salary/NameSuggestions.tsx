@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/controls/Chip';
-import type { Adjustment } from '../../models/Adjustment';
-import { SPACING } from '../../theme/metrics';
+import { Touchable } from '../../components/controls/Touchable';
+import { Badge } from '../../components/graphics/Badge';
+import type { PayItemKind } from '../../models/PayComponent';
+import { SIZES, SPACING } from '../../theme/metrics';
 
-interface NameSuggestionsProps extends Pick<Adjustment, 'kind' | 'name'> {
+interface NameSuggestionsProps {
+  kind: PayItemKind;
   onSelect: (name: string) => void;
 }
 
@@ -13,25 +15,28 @@ const SUGGESTION_KEYS = {
   deduction: ['advance', 'fine'],
 } as const;
 
-export function NameSuggestions({ kind, name, onSelect }: NameSuggestionsProps) {
+export function NameSuggestions({ kind, onSelect }: NameSuggestionsProps) {
   const { t } = useTranslation();
-  const suggestions = SUGGESTION_KEYS[kind].map((key) => t(`adjustment.suggestions.${key}`));
+  const names = SUGGESTION_KEYS[kind].map((key) => t(`adjustment.suggestions.${key}`));
   return (
     <View style={styles.row}>
-      {suggestions.map((suggestion) => (
-        <Chip
-          key={suggestion}
-          role="radio"
-          text={suggestion}
-          label={suggestion}
-          isSelected={suggestion === name}
-          onPress={() => onSelect(suggestion)}
-        />
+      {names.map((name) => (
+        <Touchable key={name} label={name} onPress={() => onSelect(name)} style={styles.target}>
+          <Badge tone="accent" text={name} />
+        </Touchable>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.tight },
+  // The touch targets are taller than their badges, and take up the gaps around the row.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.tight,
+    marginTop: -14,
+    marginBottom: -SPACING.tight,
+  },
+  target: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
 });

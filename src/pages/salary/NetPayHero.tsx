@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { HeroAmount } from '../../components/hero/HeroAmount';
 import { HeroCard } from '../../components/hero/HeroCard';
@@ -9,20 +10,27 @@ import { SPACING } from '../../theme/metrics';
 import { BRAND_COLORS } from '../../theme/palettes';
 import { EarningsBar } from './EarningsBar';
 
+function describeDays({ input, breakdown }: SalaryEstimate, t: TFunction): string {
+  if (input.profile.mode === 'fixed') return t('payrollMode.fixed');
+  const { payableDayCount, workingDayCount } = breakdown;
+  const { paidDayCount, divisor } = breakdown.paidFraction;
+  return paidDayCount === payableDayCount
+    ? t('home.payableDays', { payable: payableDayCount, count: workingDayCount })
+    : t('salary.daysPaid', { count: payableDayCount, paid: paidDayCount, divisor });
+}
+
 export function NetPayHero({ estimate }: { estimate: SalaryEstimate }) {
   const { t, formatMoney } = useLocalization();
-  const { input, breakdown, projection } = estimate;
-  const { net, gross, payableDayCount, workingDayCount } = breakdown;
+  const { breakdown, projection } = estimate;
+  const isAccruing = projection !== null && estimate.input.profile.mode !== 'fixed';
 
   return (
-    <HeroCard caption={t(projection ? 'salary.netSoFar' : 'pay.estimatedNet')}>
-      <HeroAmount amount={net} />
-      {gross > 0 && <EarningsBar breakdown={breakdown} />}
+    <HeroCard caption={t(isAccruing ? 'salary.netSoFar' : 'pay.estimatedNet')}>
+      <HeroAmount amount={breakdown.net} />
+      {breakdown.gross > 0 && <EarningsBar breakdown={breakdown} />}
       <View style={styles.footer}>
         <AppText variant="caption" color={BRAND_COLORS.onDarkSecondary}>
-          {input.profile.mode === 'fixed'
-            ? t('payrollMode.fixed')
-            : t('salary.daysPayable', { payable: payableDayCount, count: workingDayCount })}
+          {describeDays(estimate, t)}
         </AppText>
         {projection && (
           <RichText
@@ -30,7 +38,7 @@ export function NetPayHero({ estimate }: { estimate: SalaryEstimate }) {
             color={BRAND_COLORS.onDarkSecondary}
             emphasisColor={BRAND_COLORS.onDark}
           >
-            {t('salary.projection', { amount: formatMoney(projection.net, { decimals: 'never' }) })}
+            {t('home.projection', { amount: formatMoney(projection.net, { decimals: 'never' }) })}
           </RichText>
         )}
       </View>

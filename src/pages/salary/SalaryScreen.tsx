@@ -27,7 +27,7 @@ export function SalaryScreen() {
       title={t('tabs.Salary')}
       action={
         <IconButton
-          label={t('salary.openSettings')}
+          label={t('settings.salarySettings')}
           icon={Setting4}
           onPress={() => navigation.navigate('SalarySettings', { month })}
         />
