@@ -4,15 +4,14 @@ import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Logo } from '../../components/graphics/Logo';
 import { ScreenBackground } from '../../components/layout/ScreenBackground';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { ListRow } from '../../components/rows/ListRow';
 import { RowGroup } from '../../components/rows/RowGroup';
-import { AppText } from '../../components/text/AppText';
 import { SPACING } from '../../theme/metrics';
 import { PreferenceRows } from './PreferenceRows';
 import { RestoreBackupLink } from './RestoreBackupLink';
+import { WelcomeHeader } from './WelcomeHeader';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
@@ -28,13 +27,7 @@ export function WelcomeScreen() {
           </>
         }
       >
-        <View style={styles.introduction}>
-          <Logo size={68} />
-          <AppText role="heading" variant="display" style={styles.title}>
-            {t('welcome.title')}
-          </AppText>
-          <AppText isSecondary>{t('welcome.message')}</AppText>
-        </View>
+        <WelcomeHeader />
         <PreferenceRows />
         <View style={styles.disclaimers}>
           <RowGroup isPlain>
@@ -58,7 +51,5 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.tight, paddingHorizontal: 4, paddingTop: 36, paddingBottom: 10 },
-  title: { marginTop: SPACING.card },
   disclaimers: { paddingHorizontal: SPACING.card },
 });
