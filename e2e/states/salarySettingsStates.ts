@@ -24,7 +24,14 @@ function scrollToText(app, key) {
   return text.evaluate((element) => element.scrollIntoView());
 }
 
-async function openStartMonthSheet(app) {
+function openAtText(key) {
+  return async (app) => {
+    await openSalarySettings(app);
+    await scrollToText(app, key);
+  };
+}
+
+async function submitRaise(app) {
   await openSalarySettings(app);
   await app.fillField(app.t('payProfile.basicMonthly'), '32000');
   await app.pressButton(app.t('common.save'));
@@ -36,30 +43,36 @@ const extremeQuery = { scenario: 'extreme' };
 export const salarySettingsStates = [
   { name: 'salary-settings', query, open: openSalarySettings },
   { name: 'salary-settings-first', query: { scenario: 'skipped' }, open: openSalarySettings },
-  { name: 'salary-settings-start-month', query, open: openStartMonthSheet },
+  { name: 'salary-settings-start-month', query, open: submitRaise },
+  {
+    name: 'salary-settings-backdated',
+    query,
+    async open(app) {
+      await submitRaise(app);
+      await app.pressControl('radio', app.t('startMonth.anotherMonth'));
+      await app.pressButton(app.t('monthPicker.previousYear'));
+      await app.pressControl('radio', app.formatMonth('2026-11'));
+    },
+  },
+  {
+    name: 'salary-settings-write-failed',
+    query: { scenario: 'empty', fail: 'write' },
+    open: submitRaise,
+  },
   {
     name: 'salary-settings-extreme',
     query: extremeQuery,
-    async open(app) {
-      await openSalarySettings(app);
-      await scrollToText(app, 'pay.allowances');
-    },
+    open: openAtText('pay.allowances'),
   },
   {
     name: 'salary-settings-contributions',
     query,
-    async open(app) {
-      await openSalarySettings(app);
-      await scrollToText(app, 'contributions.title');
-    },
+    open: openAtText('contributions.title'),
   },
   {
     name: 'salary-settings-end',
     query,
-    async open(app) {
-      await openSalarySettings(app);
-      await scrollToText(app, 'contributions.esicBasis');
-    },
+    open: openAtText('contributions.esicBasis'),
   },
   {
     name: 'salary-settings-allowance',
@@ -91,7 +104,8 @@ export const salarySettingsStates = [
     open: openThrough('employerRules.title', 'payCycle.calendarMonth'),
   },
   { name: 'pay-history', query, open: openThrough('payHistory.title') },
-  { name: 'pay-history-entry', query: extremeQuery, open: openLatestRevision() },
+  { name: 'pay-history-entry', query, open: openLatestRevision() },
+  { name: 'pay-history-entry-extreme', query: extremeQuery, open: openLatestRevision() },
   { name: 'pay-history-correct', query, open: openLatestRevision('payHistory.correct') },
   { name: 'pay-history-move', query, open: openLatestRevision('payHistory.move') },
   { name: 'pay-history-delete', query, open: openLatestRevision('common.delete') },
