@@ -63,13 +63,19 @@ for (const [timezoneId, utcOffset] of [
 test.describe('a month of 2,000 expenses', () => {
   const MAX_MOUNTED_BUTTON_COUNT = 60;
 
+  function hasRowsInViewport(list) {
+    return list
+      .getByRole('button')
+      .evaluateAll((rows) => rows.some((row) => row.getBoundingClientRect().top > 0));
+  }
+
   async function scrollFarDown(page) {
     const app = await openExpenses(page, { scenario: 'busy', today: '2027-01-31' });
-    await page.getByRole('heading', { name: '2,000 expenses' }).waitFor();
     const list = page.getByTestId('expenseList');
     await list.hover();
     await page.mouse.wheel(0, 60_000);
-    await page.getByRole('heading', { name: '28 January' }).waitFor({ state: 'detached' });
+    await expect(page.getByRole('heading', { name: '2,000 expenses' })).not.toBeInViewport();
+    await expect.poll(() => hasRowsInViewport(list)).toBe(true);
     return { app, list };
   }
 

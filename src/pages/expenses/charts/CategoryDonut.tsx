@@ -71,7 +71,7 @@ export function CategoryDonut({ categoryTotals, selection, onToggle }: CategoryC
 const styles = StyleSheet.create({
   center: {
     position: 'absolute',
-    inset: DONUT_THICKNESS + 6,
+    inset: DONUT_THICKNESS + 8,
     justifyContent: 'center',
     paddingBottom: 4,
     pointerEvents: 'none',

@@ -6,6 +6,7 @@ import { MAX_BAR_HEIGHT } from './chartGeometry';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 const BAR_WIDTH = 14;
+const MAX_CORNER_RADIUS = 5;
 
 export function TrendBar({ height, color }: { height: number; color: string }) {
   const animatedHeight = useSharedValue(0);
@@ -20,7 +21,12 @@ export function TrendBar({ height, color }: { height: number; color: string }) {
 
   return (
     <Svg width={BAR_WIDTH} height={MAX_BAR_HEIGHT}>
-      <AnimatedRect animatedProps={animatedProps} width={BAR_WIDTH} rx={5} fill={color} />
+      <AnimatedRect
+        animatedProps={animatedProps}
+        width={BAR_WIDTH}
+        rx={Math.min(MAX_CORNER_RADIUS, height / 2)}
+        fill={color}
+      />
     </Svg>
   );
 }
