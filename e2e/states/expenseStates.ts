@@ -11,6 +11,10 @@ async function filterByRent(app) {
   await app.pressControl('checkbox', app.t('starterCategories.rent'));
 }
 
+function waitForSheetToClose(app) {
+  return app.page.getByRole('dialog', { includeHidden: true }).waitFor({ state: 'detached' });
+}
+
 const demo = { scenario: 'demo' };
 const skipped = { scenario: 'skipped' };
 const extreme = { scenario: 'extreme' };
@@ -53,6 +57,7 @@ export const expenseStates = [
       await openExpenses('income.add')(app);
       await app.fillField(app.t('common.amount'), '18500');
       await app.pressButton(app.t('common.save'));
+      await waitForSheetToClose(app);
     },
   },
   {
@@ -83,7 +88,10 @@ export const expenseStates = [
   {
     name: 'categories-archived',
     query: demo,
-    open: openExpenses('categories.title', 'starterCategories.food', 'categories.remove'),
+    async open(app) {
+      await openExpenses('categories.title', 'starterCategories.food', 'categories.remove')(app);
+      await waitForSheetToClose(app);
+    },
   },
   {
     name: 'category-form',

@@ -8,7 +8,7 @@ const logoDesign = buildIncomeEntry({ amount: 2_500_00, note: 'Logo design' });
 async function openLogoDesignEntry() {
   const services = await openExpenses({ income: [logoDesign] });
   await pressButton(/^Other income/);
-  await pressButton(/^Logo design/);
+  await pressButton(/Logo design$/);
   return services;
 }
 
@@ -76,7 +76,7 @@ test('restores a deleted entry on Undo', async () => {
 
   await pressButton('Undo');
 
-  expect(screen.getByRole('button', { name: 'Logo design, ₹2,500.00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '₹2,500.00, Logo design' })).toBeOnTheScreen();
 });
 
 test('refuses an amount of 0', async () => {

@@ -38,8 +38,8 @@ export function OtherIncomeSheet({ month }: { month: IsoMonth }) {
             key={entry.id}
             icon={WalletAdd1}
             tone="success"
-            title={entry.note ?? t('monthBalance.income')}
-            figure={formatMoney(entry.amount)}
+            title={formatMoney(entry.amount)}
+            subtitle={entry.note ?? undefined}
             onPress={() => openSheet(<IncomeEntrySheet month={month} entry={entry} />)}
           />
         ))}
