@@ -8,7 +8,7 @@ export const flagsSchema = z.object({
   analyticsOptedOut: z.boolean().optional(),
   /** The last restore or Delete All Data. Notifications delivered earlier write nothing. */
   dataResetAt: timestampSchema.optional(),
-  /** Notification permission was denied or revoked. Android reports the same before it has asked. */
+  /** Notification permission was denied or revoked. Undefined if the user was never asked. */
   notificationsBlocked: z.boolean().optional(),
   backupSavedAt: timestampSchema.optional(),
   backupPromptDismissedAt: timestampSchema.optional(),

@@ -43,6 +43,7 @@ export const mockNotifications = {
   setNotificationCategoryAsync: async (id, actions) => system.categories.set(id, actions),
   scheduleNotificationAsync: async (request) =>
     system.scheduledRequests.set(request.identifier, request),
+  getAllScheduledNotificationsAsync: async () => [...system.scheduledRequests.values()],
   cancelScheduledNotificationAsync: async (id) => system.scheduledRequests.delete(id),
   cancelAllScheduledNotificationsAsync: async () => system.scheduledRequests.clear(),
   dismissNotificationAsync: async (id) => system.presentedNotifications.delete(id),

@@ -4,6 +4,8 @@ import { set } from 'date-fns/set';
 import type { ReminderSetting } from '../../models/ReminderSetting';
 import { DAYS_PER_WEEK } from '../dates/isoDates';
 
+const MAX_DELIVERY_DELAY_MS = 2 * 60 * 60_000;
+
 /** `time` is `HH:mm`. */
 export function parseTime(time: string): { hour: number; minute: number } {
   return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
@@ -29,4 +31,12 @@ export function findNextReminder(reminder: ReminderSetting, now: Date): Date | n
     candidates.find((instant) => instant > now && reminder.weekdays.includes(instant.getDay())) ??
     null
   );
+}
+
+/** The weekday on which `time` passed within the last `MAX_DELIVERY_DELAY_MS`, if it did. */
+export function findOverdueWeekday(time: string, now: Date): number | undefined {
+  const todayInstant = setTimeOfDay(now, time);
+  const latestInstant = todayInstant <= now ? todayInstant : addDays(todayInstant, -1);
+  const delayMs = now.getTime() - latestInstant.getTime();
+  return delayMs <= MAX_DELIVERY_DELAY_MS ? latestInstant.getDay() : undefined;
 }

@@ -134,3 +134,31 @@ if (Platform.OS === 'android') {
     expect(createDeviceReminderScheduler().openExactAlarmSettings).toBeNull();
   });
 }
+
+describe('rescheduling on a Saturday after 08:05', () => {
+  afterEach(() => jest.useRealTimers());
+
+  async function isSaturdayRequestReplaced(now, reminder) {
+    jest.useFakeTimers({ now: new Date(now) });
+    await createDeviceReminderScheduler().schedule(REMINDER, CONTENT);
+    const firstRequest = system.scheduledRequests.get('attendance-reminder-6');
+    await createDeviceReminderScheduler().schedule(reminder, CONTENT);
+    return system.scheduledRequests.get('attendance-reminder-6') !== firstRequest;
+  }
+
+  test('keeps the request only on Android, where its alarm can still be pending', async () => {
+    expect(await isSaturdayRequestReplaced('2027-01-09T08:10', REMINDER)).toBe(
+      Platform.OS === 'ios',
+    );
+  });
+
+  test('replaces the request once its alarm cannot be pending', async () => {
+    expect(await isSaturdayRequestReplaced('2027-01-09T10:10', REMINDER)).toBe(true);
+  });
+
+  test('replaces the request if its time changed', async () => {
+    expect(
+      await isSaturdayRequestReplaced('2027-01-09T08:10', { ...REMINDER, time: '08:00' }),
+    ).toBe(true);
+  });
+});

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { listWeekdays } from '../../domain/dates/isoDates';
 import { getReminderId } from '../../domain/reminders/reminderIds';
-import { parseTime } from '../../domain/reminders/reminderTimes';
+import { findOverdueWeekday, parseTime } from '../../domain/reminders/reminderTimes';
 import { REMINDER_STATUSES } from '../../models/ReminderAnswer';
 import type { ReminderContent } from '../../models/ReminderContent';
 import type { ReminderSetting } from '../../models/ReminderSetting';
@@ -54,10 +54,27 @@ async function requestPermission(content: ReminderContent): Promise<boolean> {
   return hasPermission();
 }
 
+/**
+ * An inexact Android alarm can still be pending after its time. Scheduling its request again would
+ * move it to next week.
+ */
+async function findOverdueRequestId(time: string, title: string): Promise<string | undefined> {
+  const weekday = findOverdueWeekday(time, new Date());
+  if (Platform.OS !== 'android' || weekday === undefined) return undefined;
+
+  const { hour, minute } = parseTime(time);
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  const request = requests.find(({ identifier }) => identifier === getReminderId(weekday));
+  if (request?.content.title !== title) return undefined;
+  const trigger = request.trigger as Notifications.WeeklyNotificationTrigger;
+  return trigger.hour === hour && trigger.minute === minute ? request.identifier : undefined;
+}
+
 async function replaceSchedule(reminder: ReminderSetting, content: ReminderContent): Promise<void> {
   const { title, body } = content;
   await registerChannel(content);
   await registerCategory(content);
+  const overdueRequestId = await findOverdueRequestId(reminder.time, title);
 
   for (const weekday of listWeekdays(0)) {
     const identifier = getReminderId(weekday);
@@ -65,6 +82,7 @@ async function replaceSchedule(reminder: ReminderSetting, content: ReminderConte
       await Notifications.cancelScheduledNotificationAsync(identifier);
       continue;
     }
+    if (identifier === overdueRequestId) continue;
     // A request replaces the one that has its identifier.
     await Notifications.scheduleNotificationAsync({
       identifier,
