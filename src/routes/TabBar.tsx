@@ -1,7 +1,7 @@
 import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { defineStyles } from '../theme/defineStyles';
 import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../theme/metrics';
@@ -31,7 +31,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       />
       <View style={styles.bar}>
         <View
-          role="tablist"
+          // VoiceOver announces tabs only inside a `tabbar`, a role that Android lacks.
+          accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+          collapsable={false}
           style={styles.tabs}
           onLayout={(event) => setTabWidth(event.nativeEvent.layout.width / state.routes.length)}
         >

@@ -43,7 +43,6 @@ export const SCREEN_NAMES = [
   'PayHistory',
   'Expenses',
   'ExpenseForm',
-  'ExpenseForm',
   'Categories',
   'ReportPreview',
   'Reminders',

@@ -32,7 +32,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.touchArea}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <View
+              // Android drops the radius of a view that is flattened until it gets a background.
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
+            >
               <FittedText variant="captionStrong" isSecondary={!isSelected} isCentered>
                 {option.label}
               </FittedText>

@@ -9,7 +9,7 @@ import { RADII, SIZES, SPACING } from '../../theme/metrics';
 import { BRAND_COLORS, PALETTES } from '../../theme/palettes';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
-import type { ToastContent } from './showToast';
+import { hideToast, type ToastContent } from './showToast';
 
 // A toast is dark in both colour schemes.
 const { tones } = PALETTES.dark;
@@ -24,7 +24,7 @@ function ToastView({ type, message, action }: ToastContent) {
   const { ToastIcon, color } = TOAST_ICONS[type];
 
   function runAction() {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 
@@ -35,7 +35,13 @@ function ToastView({ type, message, action }: ToastContent) {
         {message}
       </AppText>
       {action && (
-        <Touchable label={action.label} onPress={runAction} style={styles.action}>
+        <Touchable
+          // The toast's swipe handler would otherwise take over a tap that moves by 2 points.
+          cancelable={false}
+          label={action.label}
+          onPress={runAction}
+          style={styles.action}
+        >
           <AppText variant="bodyStrong" color={BRAND_COLORS.onDarkAccent}>
             {action.label}
           </AppText>

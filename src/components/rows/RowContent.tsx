@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.gap,
     paddingVertical: 2,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  titlesBesideFigure: { flexBasis: 110 },
+  // With `flexShrink`, Yoga would give the only flexible child no basis, and the row would never wrap.
+  titles: { flexGrow: 1, maxWidth: '100%' },
+  titlesBesideFigure: { width: 110 },
   value: { flexShrink: 1 },
 });

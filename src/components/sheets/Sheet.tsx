@@ -55,7 +55,8 @@ export function Sheet({
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
+      collapsable={false}
       aria-label={title}
       onAccessibilityEscape={requestDismiss}
       style={styles.dialog}

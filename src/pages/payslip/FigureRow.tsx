@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  titles: { flexGrow: 1, maxWidth: '100%' },
   input: { maxWidth: '100%' },
 });

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     padding: SPACING.tight,
   },
   donut: { padding: SPACING.tight },
-  legend: { flexGrow: 1, flexBasis: 150 },
-  expandedLegend: { flexBasis: '100%' },
+  legend: { flexGrow: 1, width: 150 },
+  expandedLegend: { width: '100%' },
 });

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   },
   marker: { width: 14, alignItems: 'center' },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   share: { minWidth: 40, alignItems: 'flex-end' },
 });

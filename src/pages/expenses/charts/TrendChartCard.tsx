@@ -79,7 +79,7 @@ function SeriesName({ color, name }: { color: string; name: string }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.gap },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap },
   series: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   // The negative margin keeps each column 44 points wide on a 320-point screen.

@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.gap,
     paddingHorizontal: SPACING.card,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,5 +1,0 @@
-import { BackupScreen } from '../pages/backup/BackupScreen';
-
-export const backupScreens = {
-  Backup: BackupScreen,
-};

@@ -1,5 +1,0 @@
-import { ReportPreviewScreen } from '../pages/reports/ReportPreviewScreen';
-
-export const reportScreens = {
-  ReportPreview: ReportPreviewScreen,
-};
