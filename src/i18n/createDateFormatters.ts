@@ -32,6 +32,9 @@ export interface DateFormatters {
   formatDate: (date: IsoDate, style: DateStyle) => string;
   formatDateRange: (range: DateRange, style: DateStyle) => string;
   formatMonth: (month: IsoMonth, style?: MonthStyle) => string;
+  /** For a month or a day that stands alone: some languages capitalize it only there. */
+  formatMonthTitle: (month: IsoMonth, style?: MonthStyle) => string;
+  formatDayTitle: (date: IsoDate) => string;
   formatWeekday: (weekday: number, style: 'long' | 'short') => string;
   /** `time` is `HH:mm`. */
   formatTime: (time: string) => string;
@@ -49,11 +52,21 @@ export function createDateFormatters(
     return format(parseIsoDate(date), patterns[style], options);
   }
 
+  function formatMonth(month: IsoMonth, style: MonthStyle = 'monthYear'): string {
+    return formatDate(getDateInMonth(month, 1), style);
+  }
+
+  function capitalizeFirstLetter(text: string): string {
+    return text.charAt(0).toLocaleUpperCase(language) + text.slice(1);
+  }
+
   return {
     formatDate,
     formatDateRange: ({ start, end }, style) =>
       t('common.dateRange', { start: formatDate(start, style), end: formatDate(end, style) }),
-    formatMonth: (month, style = 'monthYear') => formatDate(getDateInMonth(month, 1), style),
+    formatMonth,
+    formatMonthTitle: (month, style) => capitalizeFirstLetter(formatMonth(month, style)),
+    formatDayTitle: (date) => capitalizeFirstLetter(formatDate(date, 'weekdayDayMonth')),
     formatWeekday: (weekday, style) =>
       formatDate(
         shiftDate(REFERENCE_SUNDAY, weekday),

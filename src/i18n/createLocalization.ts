@@ -5,7 +5,7 @@ import type { DeviceLocale } from '../models/DeviceLocale';
 import { getDirection, type Direction } from '../models/Language';
 import { createDateFormatters, type DateFormatters } from './createDateFormatters';
 import { createNumberFormatters, type NumberFormatters } from './createNumberFormatters';
-import { en } from './locales/en';
+import { TRANSLATIONS } from './translations';
 
 export type LocalizationOptions = Pick<AppSettings, 'language' | 'currency' | 'dateFormat'> &
   Pick<DeviceLocale, 'regionCode' | 'firstWeekday'>;
@@ -29,8 +29,7 @@ export function createLocalization(options: LocalizationOptions): Localization {
   // With bundled resources and `initAsync: false`, initialization ends before `init` returns.
   void i18n.init({
     lng: language,
-    fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: { [language]: { translation: TRANSLATIONS[language] } },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

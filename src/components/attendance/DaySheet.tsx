@@ -18,7 +18,7 @@ import { useClearDays } from './useClearDays';
 import { useDayForm } from './useDayForm';
 
 export function DaySheet({ date }: { date: IsoDate }) {
-  const { t, formatDate } = useLocalization();
+  const { t, formatDayTitle } = useLocalization();
   const { closeSheet } = useSheetControls();
   const clearDays = useClearDays();
   const day = useAppSelector((state) => selectDay(state, date));
@@ -44,7 +44,7 @@ export function DaySheet({ date }: { date: IsoDate }) {
 
   return (
     <FormSheet
-      title={formatDate(date, 'weekdayDayMonth')}
+      title={formatDayTitle(date)}
       subtitle={profile && describeDayType()}
       isDirty={form.isDirty}
       footer={

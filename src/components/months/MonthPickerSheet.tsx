@@ -19,7 +19,7 @@ export interface MonthPickerProps {
 }
 
 export function MonthPickerSheet({ month, currentMonth, onChange }: MonthPickerProps) {
-  const { t, formatMonth } = useLocalization();
+  const { t, formatMonth, formatMonthTitle } = useLocalization();
   const { closeSheet } = useSheetControls();
   const [year, setYear] = useState(getYearOfMonth(month));
 
@@ -59,7 +59,7 @@ export function MonthPickerSheet({ month, currentMonth, onChange }: MonthPickerP
           <View key={option} style={styles.cell}>
             <Chip
               role="radio"
-              text={formatMonth(option, 'month')}
+              text={formatMonthTitle(option, 'month')}
               label={formatMonth(option)}
               isSelected={option === month}
               onPress={() => selectAndClose(option)}

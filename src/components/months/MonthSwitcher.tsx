@@ -16,7 +16,7 @@ interface MonthSwitcherProps extends MonthPickerProps {
 
 export function MonthSwitcher({ caption, ...pickerProps }: MonthSwitcherProps) {
   const { month, onChange } = pickerProps;
-  const { t, formatMonth } = useLocalization();
+  const { t, formatMonth, formatMonthTitle } = useLocalization();
   const styles = useStyles();
   const openSheet = useOpenSheet();
 
@@ -35,7 +35,7 @@ export function MonthSwitcher({ caption, ...pickerProps }: MonthSwitcherProps) {
         style={styles.monthButton}
       >
         <FittedText variant="heading" isCentered>
-          {formatMonth(month)}
+          {formatMonthTitle(month)}
         </FittedText>
         {caption !== undefined && (
           <FittedText variant="caption" isSecondary isCentered>

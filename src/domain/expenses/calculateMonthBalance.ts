@@ -1,6 +1,7 @@
 import type { IsoMonth, MinorUnits } from '../../models/fieldSchemas';
 import type { IncomeEntry } from '../../models/IncomeEntry';
 import { sumBy } from '../collections/sumBy';
+import { hasRecordedPay } from '../salary/hasRecordedPay';
 import type { PayMonth } from '../salary/summarizePayMonth';
 
 export interface MonthBalance {
@@ -15,11 +16,9 @@ export interface MonthBalance {
   remainder: MinorUnits;
 }
 
-function getEstimatedSalary({ estimate, phase, attendance, adjustments }: PayMonth) {
-  if (!estimate || phase === 'future') return null;
-  // Fixed allowances would otherwise give income to a month in which the app was not used.
-  const hasRecords = attendance.length > 0 || adjustments.length > 0;
-  return hasRecords || estimate.revision.profile.mode === 'fixed' ? estimate.breakdown.net : null;
+function getEstimatedSalary(payMonth: PayMonth) {
+  const { estimate, phase } = payMonth;
+  return estimate && phase !== 'future' && hasRecordedPay(payMonth) ? estimate.breakdown.net : null;
 }
 
 /** `incomeEntries` may span several months. `expenseTotal` is that of the calendar month. */

@@ -27,7 +27,7 @@ interface MonthGridProps {
 
 /** The days of a pay period. A period that spans two months has a titled block for each. */
 export function MonthGrid({ days, selectedDates, onPressDay, onLongPressDay }: MonthGridProps) {
-  const { firstWeekday, formatMonth } = useLocalization();
+  const { firstWeekday, formatMonthTitle } = useLocalization();
   const today = useAppSelector(selectToday);
   const daysByMonth = groupBy(days, (day) => getMonthOfDate(day.date));
 
@@ -56,7 +56,7 @@ export function MonthGrid({ days, selectedDates, onPressDay, onLongPressDay }: M
       <WeekdayRow />
       {[...daysByMonth].map(([month, monthDays], monthIndex) => (
         <Fragment key={monthIndex}>
-          {daysByMonth.size > 1 && <MonthTitle title={formatMonth(month, 'month')} />}
+          {daysByMonth.size > 1 && <MonthTitle title={formatMonthTitle(month, 'month')} />}
           {groupDaysIntoWeeks(monthDays, firstWeekday).map((week, weekIndex) => (
             <View key={weekIndex} style={styles.row}>
               {week.map((day, columnIndex) => (

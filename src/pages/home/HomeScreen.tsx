@@ -12,14 +12,14 @@ import { UnmarkedDaysPrompt } from './UnmarkedDaysPrompt';
 import { useGreeting } from './useGreeting';
 
 export function HomeScreen() {
-  const { formatDate } = useLocalization();
+  const { formatDayTitle } = useLocalization();
   const greeting = useGreeting();
   const today = useAppSelector(selectToday);
   const payMonth = useAppSelector(selectCurrentPayMonth);
   const expenseTotal = useAppSelector((state) => state.records.visibleRecords?.currentExpenseTotal);
 
   return (
-    <Screen title={greeting} overline={formatDate(today, 'weekdayDayMonth')}>
+    <Screen title={greeting} overline={formatDayTitle(today)}>
       {payMonth && expenseTotal !== undefined ? (
         <>
           {payMonth.estimate ? (

@@ -27,7 +27,7 @@ interface PayslipEditorProps {
 /** The result follows the stored payslip, so that no card above a field resizes during typing. */
 export function PayslipEditor({ estimate, payslip }: PayslipEditorProps) {
   const { input, breakdown } = estimate;
-  const { t, formatMonth } = useLocalization();
+  const { t, formatMonthTitle } = useLocalization();
   const runWrite = useWrite();
   const offerUndo = useOfferUndo();
   const form = usePayslipForm(input.month, payslip);
@@ -43,7 +43,7 @@ export function PayslipEditor({ estimate, payslip }: PayslipEditorProps) {
   return (
     <Screen
       title={t('payslip.title')}
-      overline={formatMonth(input.month)}
+      overline={formatMonthTitle(input.month)}
       footer={
         payslip && !form.isDirty ? (
           <Button label={t('common.done')} onPress={goBack} />

@@ -17,7 +17,7 @@ import { useReport } from './useReport';
 export function ReportPreviewScreen({ route }: StaticScreenProps<ReportRequest>) {
   const { type, period } = route.params;
   const { subject, format } = REPORT_TYPES[type];
-  const { t, formatMonth, formatDateRange } = useLocalization();
+  const { t, formatMonthTitle, formatDateRange } = useLocalization();
   const openSheet = useOpenSheet();
   const { report, retry } = useReport(route.params);
   const isRendered = report.status === 'rendered';
@@ -25,7 +25,9 @@ export function ReportPreviewScreen({ route }: StaticScreenProps<ReportRequest>)
   return (
     <Screen
       title={t(`reports.titles.${format}.${subject}`)}
-      overline={'month' in period ? formatMonth(period.month) : formatDateRange(period, 'numeric')}
+      overline={
+        'month' in period ? formatMonthTitle(period.month) : formatDateRange(period, 'numeric')
+      }
       hasCustomBody={isRendered}
       action={
         isRendered &&

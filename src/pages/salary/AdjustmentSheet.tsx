@@ -30,7 +30,7 @@ interface AdjustmentSheetProps {
 }
 
 export function AdjustmentSheet({ month, initialKind, adjustment }: AdjustmentSheetProps) {
-  const { t, formatMonth, formatAmountInput } = useLocalization();
+  const { t, formatMonthTitle, formatAmountInput } = useLocalization();
   const { positiveAmount } = useNumberSchemas();
   const { closeSheet } = useSheetControls();
   const runWrite = useWrite();
@@ -60,7 +60,7 @@ export function AdjustmentSheet({ month, initialKind, adjustment }: AdjustmentSh
   return (
     <FormSheet
       title={t(adjustment ? 'adjustment.editTitle' : 'adjustment.addTitle')}
-      subtitle={formatMonth(month)}
+      subtitle={formatMonthTitle(month)}
       isDirty={form.isDirty}
       footer={
         <ButtonRow

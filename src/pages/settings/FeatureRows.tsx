@@ -4,7 +4,7 @@ import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import Wallet from 'iconsax-react-nativejs/dist/esm/Wallet2';
 import { ListRow } from '../../components/rows/ListRow';
 import { RowGroup } from '../../components/rows/RowGroup';
-import { findRevisionInForce } from '../../domain/salary/findRevisionInForce';
+import { findGoverningRevision } from '../../domain/revisions/findGoverningRevision';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { useAppSelector } from '../../redux/hooks';
 import {
@@ -22,7 +22,7 @@ export function FeatureRows() {
   const currentMonth = useAppSelector(selectCurrentMonth);
   const reminder = useAppSelector(selectReminder);
   const categories = useAppSelector(selectCategories);
-  const revision = findRevisionInForce(revisions, currentMonth) ?? revisions[0];
+  const revision = findGoverningRevision(revisions, currentMonth);
 
   return (
     <RowGroup>

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { suggestReminder } from '../../domain/reminders/suggestReminder';
-import { findRevisionInForce } from '../../domain/salary/findRevisionInForce';
+import { findGoverningRevision } from '../../domain/revisions/findGoverningRevision';
 import { DEFAULT_SALARY_PROFILE } from '../../models/SalaryProfile';
 import { selectReminder, selectRevisions } from './configurationSelectors';
 import { selectCurrentMonth } from './payMonthSelectors';
@@ -9,7 +9,7 @@ import { selectCurrentMonth } from './payMonthSelectors';
 export const selectEffectiveReminder = createSelector(
   [selectReminder, selectRevisions, selectCurrentMonth],
   (reminder, revisions, currentMonth) => {
-    const revision = findRevisionInForce(revisions, currentMonth) ?? revisions[0];
+    const revision = findGoverningRevision(revisions, currentMonth);
     return reminder ?? suggestReminder((revision?.profile ?? DEFAULT_SALARY_PROFILE).weeklyOffs);
   },
 );

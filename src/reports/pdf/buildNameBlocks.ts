@@ -13,7 +13,7 @@ export function buildNameBlocks({
   localization: { t },
 }: ReportContext): Block[] {
   const fields = [
-    { label: t('common.name'), name: employeeName ?? '' },
+    { label: t('reportPdf.employeeName'), name: employeeName ?? '' },
     { label: t('reportNames.employer'), name: employerName ?? '' },
   ].filter(({ name }) => name !== '');
   if (fields.length === 0) return [];

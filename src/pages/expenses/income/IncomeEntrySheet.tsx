@@ -21,7 +21,7 @@ interface IncomeEntrySheetProps {
 }
 
 export function IncomeEntrySheet({ month, entry }: IncomeEntrySheetProps) {
-  const { t, formatAmountInput, formatMonth } = useLocalization();
+  const { t, formatAmountInput, formatMonthTitle } = useLocalization();
   const { closeSheet } = useSheetControls();
   const { positiveAmount } = useNumberSchemas();
   const runWrite = useWrite();
@@ -56,7 +56,7 @@ export function IncomeEntrySheet({ month, entry }: IncomeEntrySheetProps) {
   return (
     <FormSheet
       title={t(entry ? 'income.edit' : 'income.add')}
-      subtitle={formatMonth(month)}
+      subtitle={formatMonthTitle(month)}
       isDirty={form.isDirty}
       footer={<ButtonRow secondary={deleteButton} primary={saveButton} />}
     >

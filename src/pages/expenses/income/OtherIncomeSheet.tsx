@@ -14,14 +14,14 @@ import { selectMonthBalance } from '../../../redux/selectors/expenseSelectors';
 import { IncomeEntrySheet } from './IncomeEntrySheet';
 
 export function OtherIncomeSheet({ month }: { month: IsoMonth }) {
-  const { t, formatMoney, formatMonth } = useLocalization();
+  const { t, formatMoney, formatMonthTitle } = useLocalization();
   const openSheet = useOpenSheet();
   const entries = useAppSelector((state) => selectMonthBalance(state, month)?.otherIncomeEntries);
 
   return (
     <Sheet
       title={t('income.title')}
-      subtitle={formatMonth(month)}
+      subtitle={formatMonthTitle(month)}
       footer={
         <Button
           icon={Add}

@@ -6,9 +6,9 @@ import { selectToday } from '../../../redux/selectors/payMonthSelectors';
 import { TotalLine } from './TotalLine';
 
 export function DayHeading({ date, total }: DayItem) {
-  const { t, formatDate } = useLocalization();
+  const { t, formatDayTitle } = useLocalization();
   const today = useAppSelector(selectToday);
-  const title = date === today ? t('common.today') : formatDate(date, 'weekdayDayMonth');
+  const title = date === today ? t('common.today') : formatDayTitle(date);
   return (
     <View style={styles.heading}>
       <TotalLine variant="captionStrong" isSecondary title={title} total={total} />

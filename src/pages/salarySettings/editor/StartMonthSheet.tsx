@@ -29,7 +29,7 @@ const startMonthSchema = z.object({ startMonth: monthSchema.nullable() });
 
 export function StartMonthSheet({ target, onSave }: StartMonthSheetProps) {
   const localization = useLocalization();
-  const { t, formatMonth } = localization;
+  const { t, formatMonth, formatMonthTitle } = localization;
   const openSheet = useOpenSheet();
   const { closeSheet } = useSheetControls();
   const currentMonth = useAppSelector(selectCurrentMonth);
@@ -88,7 +88,7 @@ export function StartMonthSheet({ target, onSave }: StartMonthSheetProps) {
         ))}
         <RadioRow
           title={t('startMonth.anotherMonth')}
-          subtitle={isAnotherMonth ? formatMonth(startMonth) : t('monthPicker.title')}
+          subtitle={isAnotherMonth ? formatMonthTitle(startMonth) : t('monthPicker.title')}
           isSelected={isAnotherMonth}
           onSelect={pickAnotherMonth}
         />

@@ -18,7 +18,7 @@ import { describeRate } from '../describeRevision';
 
 export function MoveRevisionSheet({ span }: { span: RevisionSpan }) {
   const localization = useLocalization();
-  const { t, formatMonth } = localization;
+  const { t, formatMonth, formatMonthTitle } = localization;
   const openSheet = useOpenSheet();
   const { closeSheet } = useSheetControls();
   const runWrite = useWrite();
@@ -62,7 +62,7 @@ export function MoveRevisionSheet({ span }: { span: RevisionSpan }) {
       <PickerField
         icon={Calendar}
         label={t('payHistory.moveField')}
-        valueText={formatMonth(form.values.startMonth)}
+        valueText={formatMonthTitle(form.values.startMonth)}
         hint={t('payHistory.moveHint')}
         error={form.getError('startMonth')}
         onPress={pickMonth}
