@@ -12,6 +12,7 @@ import { injectRenderFailure } from './injectRenderFailure';
 import { injectRepositoryFailure } from './injectRepositoryFailure';
 import { keepCoveredListLaidOut } from './keepCoveredListLaidOut';
 import { PhoneFrame } from './PhoneFrame';
+import { preventClickAfterDrag } from './preventClickAfterDrag';
 import { preventClippedViewScrolling } from './preventClippedViewScrolling';
 import { readPreviewOptions, removeSeedParameters } from './previewOptions';
 import { seedPreview } from './seedPreview';
@@ -20,6 +21,7 @@ export async function startPreview(deviceServices: AppServices): Promise<void> {
   const options = readPreviewOptions();
   const clock = createPreviewClock(options.today);
   defineMissingNativeApis();
+  preventClickAfterDrag();
   preventClippedViewScrolling();
   keepCoveredListLaidOut();
   await seedPreview({ ...deviceServices, clock }, options);

@@ -8,6 +8,8 @@ export type LoadError = 'unreadable' | 'newerDatabase';
 interface RecordsState {
   /** Null until the first load succeeds. */
   configuration: Configuration | null;
+  /** Stays true until a load that read the configuration succeeds. */
+  isConfigurationStale: boolean;
   /** Null before the first load and after a failed one, so that no stale figure is shown. */
   visibleRecords: VisibleRecords | null;
   loadError: LoadError | null;
@@ -19,6 +21,7 @@ type LoadedRecords = Pick<RecordsState, 'configuration' | 'visibleRecords'>;
 
 const initialState: RecordsState = {
   configuration: null,
+  isConfigurationStale: true,
   visibleRecords: null,
   loadError: null,
   loadCount: 0,
@@ -28,11 +31,19 @@ export const recordsSlice = createSlice({
   name: 'records',
   initialState,
   reducers: {
+    configurationInvalidated(state) {
+      state.isConfigurationStale = true;
+    },
     loadStarted(state) {
       state.loadCount += 1;
     },
     loadSucceeded(state, action: PayloadAction<LoadedRecords>) {
-      const nextState = { ...action.payload, loadError: null, loadCount: state.loadCount };
+      const nextState = {
+        ...action.payload,
+        isConfigurationStale: false,
+        loadError: null,
+        loadCount: state.loadCount,
+      };
       // Unchanged records keep their identity, so their selectors and components do not run again.
       return copyWithStructuralSharing(original(state), nextState);
     },
@@ -43,4 +54,5 @@ export const recordsSlice = createSlice({
   },
 });
 
-export const { loadStarted, loadSucceeded, loadFailed } = recordsSlice.actions;
+export const { configurationInvalidated, loadStarted, loadSucceeded, loadFailed } =
+  recordsSlice.actions;

@@ -4,12 +4,14 @@ import { HomeScreen } from '../pages/home/HomeScreen';
 import { ReportsScreen } from '../pages/reports/ReportsScreen';
 import { SalaryScreen } from '../pages/salary/SalaryScreen';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
+import { DeferredStoreProvider } from './DeferredStoreProvider';
 import { TabBar } from './TabBar';
 
 export const MainTabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   // `freezeOnBlur` stays off: a store update to a frozen tab can make React render without end.
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <DeferredStoreProvider>{children}</DeferredStoreProvider>,
   screens: {
     Home: HomeScreen,
     Calendar: CalendarScreen,

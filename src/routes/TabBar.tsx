@@ -1,6 +1,6 @@
 import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { use, useState } from 'react';
+import { use, useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { defineStyles } from '../theme/defineStyles';
@@ -13,6 +13,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const reportLayout = use(TabBarLayoutCallbackContext);
   const [tabWidth, setTabWidth] = useState(0);
+  const selectTab = useCallback((name: TabName) => navigation.navigate(name), [navigation]);
 
   const indicatorOffset = state.index * (isRtl ? -tabWidth : tabWidth);
   const indicatorStyle = useAnimatedStyle(() => ({
@@ -43,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={route.key}
               name={route.name as TabName}
               isSelected={index === state.index}
-              onPress={() => navigation.navigate(route.name)}
+              onSelect={selectTab}
             />
           ))}
         </View>

@@ -3,6 +3,7 @@ import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Wallet from 'iconsax-react-nativejs/dist/esm/Wallet2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../components/controls/Touchable';
@@ -22,10 +23,10 @@ export type TabName = keyof typeof TAB_ICONS;
 interface TabButtonProps {
   name: TabName;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (name: TabName) => void;
 }
 
-export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
+export const TabButton = memo(function TabButton({ name, isSelected, onSelect }: TabButtonProps) {
   const { t } = useTranslation();
   const { onDark, onDarkAccent, onDarkSecondary } = BRAND_COLORS;
   const TabIcon = TAB_ICONS[name];
@@ -36,7 +37,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       role="tab"
       label={label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={styles.tab}
     >
       <TabIcon
@@ -49,7 +50,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       </FittedText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, padding: 3 },

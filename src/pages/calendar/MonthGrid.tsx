@@ -34,8 +34,6 @@ export function MonthGrid({ days, selectedDates, onPressDay, onLongPressDay }: M
   function renderDay({ date, record, isOffDay, isUnmarked }: PayMonth['days'][number]) {
     return (
       <DayCell
-        // A press that starts before a month switch must not end on another date.
-        key={date}
         date={date}
         status={record?.status}
         otHours={record?.otHours ?? 0}
@@ -51,6 +49,7 @@ export function MonthGrid({ days, selectedDates, onPressDay, onLongPressDay }: M
     );
   }
 
+  // Index keys let a month switch update the native views instead of replacing them.
   return (
     <Card style={styles.card}>
       <WeekdayRow />

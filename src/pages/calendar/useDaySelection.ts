@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { IsoDate } from '../../models/fieldSchemas';
@@ -34,7 +34,7 @@ export function useDaySelection(requestedDates: IsoDate[] | undefined): DaySelec
     );
   }, []);
 
-  useBackButton(useIsFocused() && dates !== null, endSelection);
+  useBackButton(dates !== null, endSelection);
   useFocusEffect(useCallback(() => endSelection, [endSelection]));
 
   return { dates, selectDates: setDates, toggleDate, endSelection };

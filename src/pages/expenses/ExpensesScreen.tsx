@@ -39,7 +39,7 @@ export function ExpensesScreen() {
       <MonthSwipeArea month={month} onChange={changeMonth}>
         {!isLoaded && <RecordsPlaceholder />}
         {isLoaded && !hasExpenses && <EmptyMonth balance={balance} />}
-        {hasExpenses && <MonthExpenses key={month} expenses={expenses} balance={balance} />}
+        {hasExpenses && <MonthExpenses expenses={expenses} balance={balance} />}
       </MonthSwipeArea>
     </Screen>
   );

@@ -4,6 +4,7 @@ import type { MonthBalance } from '../../domain/expenses/calculateMonthBalance';
 import { filterExpenses, type ExpenseFilter } from '../../domain/expenses/filterExpenses';
 import { sumByCategory } from '../../domain/expenses/sumByCategory';
 import type { Expense } from '../../models/Expense';
+import type { IsoMonth } from '../../models/fieldSchemas';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCategories } from '../../redux/selectors/configurationSelectors';
 import { CategoryChartCard } from './charts/CategoryChartCard';
@@ -23,6 +24,7 @@ export function MonthExpenses({ expenses, balance }: MonthExpensesProps) {
   const categories = useAppSelector(selectCategories);
   const [kind, setKind] = useState<ExpenseFilter['kind']>('all');
   const [tappedCategoryId, setTappedCategoryId] = useState<number | null>(null);
+  const [tappedMonth, setTappedMonth] = useState<IsoMonth | null>(null);
 
   const categoryTotals = useMemo(() => sumByCategory(expenses, categories), [expenses, categories]);
   // The filter ends when its category loses its last expense.
@@ -38,6 +40,14 @@ export function MonthExpenses({ expenses, balance }: MonthExpensesProps) {
     setTappedCategoryId(null);
   }
 
+  // A new month clears the selections. A `key` would too, but would also discard the list's views.
+  const [filteredMonth, setFilteredMonth] = useState(balance.month);
+  if (filteredMonth !== balance.month) {
+    setFilteredMonth(balance.month);
+    setTappedMonth(null);
+    clearFilters();
+  }
+
   function addExpense() {
     // A filter could hide the new expense.
     clearFilters();
@@ -46,14 +56,20 @@ export function MonthExpenses({ expenses, balance }: MonthExpensesProps) {
 
   return (
     <>
-      <ExpenseList expenses={filteredExpenses} onClearFilters={clearFilters}>
+      <ExpenseList month={balance.month} expenses={filteredExpenses} onClearFilters={clearFilters}>
         <CategoryChartCard
           categoryTotals={categoryTotals}
           selection={selection}
           onToggle={(id) => setTappedCategoryId(id === categoryId ? null : id)}
         />
         {/* Without the bars, a category's expenses come into view right below its slice. */}
-        {!selection && <TrendChartCard listedBalance={balance} />}
+        {!selection && (
+          <TrendChartCard
+            listedBalance={balance}
+            selectedMonth={tappedMonth ?? balance.month}
+            onSelectMonth={setTappedMonth}
+          />
+        )}
         <ExpenseFilterBar
           filteredExpenses={filteredExpenses}
           kind={kind}

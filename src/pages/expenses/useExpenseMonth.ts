@@ -6,7 +6,6 @@ import {
   selectExpenseMonth,
 } from '../../redux/selectors/expenseSelectors';
 import { changeExpenseMonth } from '../../redux/thunks/expenseThunks';
-import { viewChanged } from '../../redux/viewSlice';
 
 /** Keeps one month of expenses loaded while the calling screen is mounted. */
 export function useExpenseMonth() {
@@ -18,9 +17,7 @@ export function useExpenseMonth() {
 
   useEffect(() => {
     void dispatch(changeExpenseMonth(initialMonth));
-    return () => {
-      dispatch(viewChanged({ expenseMonth: null }));
-    };
+    return () => void dispatch(changeExpenseMonth(null));
   }, [dispatch, initialMonth]);
 
   const changeMonth = (nextMonth: IsoMonth) => void dispatch(changeExpenseMonth(nextMonth));

@@ -11,13 +11,17 @@ export function selectCurrentCalendarMonth(state: RootState): IsoMonth {
   return getMonthOfDate(selectToday(state));
 }
 
-export function selectExpenseMonth(state: RootState): IsoMonth {
-  return state.view.expenseMonth ?? selectCurrentCalendarMonth(state);
+function selectExpenseMonthRecords(state: RootState) {
+  return state.records.visibleRecords?.expenseMonth ?? null;
 }
 
-function selectExpenseMonthRecords(state: RootState) {
-  const records = state.records.visibleRecords?.expenseMonth;
-  return records?.month === selectExpenseMonth(state) ? records : null;
+/** The month on screen, which stays until the records of a newly requested month have loaded. */
+export function selectExpenseMonth(state: RootState): IsoMonth {
+  return (
+    selectExpenseMonthRecords(state)?.month ??
+    state.view.expenseMonth ??
+    selectCurrentCalendarMonth(state)
+  );
 }
 
 /** In chronological order. Null while the expense month is not loaded. */

@@ -1,16 +1,16 @@
 import { adjustmentSchema, type Adjustment } from '../../models/Adjustment';
 import type { Draft } from '../../services/Repository';
 import type { AppThunk } from '../createStore';
-import { commitWrite } from './commitWrite';
+import { commitMonthWrite } from './commitWrite';
 
 const adjustmentDraftSchema = adjustmentSchema.partial({ id: true });
 
 export function saveAdjustment(draft: Draft<Adjustment>): AppThunk {
-  return commitWrite('adjustment_saved', (tables) =>
+  return commitMonthWrite('adjustment_saved', (tables) =>
     tables.adjustments.upsert([adjustmentDraftSchema.parse(draft)]),
   );
 }
 
 export function deleteAdjustment(id: number): AppThunk {
-  return commitWrite('adjustment_deleted', (tables) => tables.adjustments.delete([id]));
+  return commitMonthWrite('adjustment_deleted', (tables) => tables.adjustments.delete([id]));
 }

@@ -7,9 +7,8 @@ import {
   type AttendanceStatus,
 } from '../../models/AttendanceDay';
 import type { IsoDate } from '../../models/fieldSchemas';
-import type { Tables } from '../../services/Repository';
 import type { AppThunk } from '../createStore';
-import { commitWrite } from './commitWrite';
+import { commitMonthWrite, type MonthTables } from './commitWrite';
 
 type DayEntry = Omit<AttendanceDay, 'source' | 'updatedAt'>;
 
@@ -19,7 +18,7 @@ interface AttendanceSnapshot {
   records: AttendanceDay[];
 }
 
-async function readSnapshot(tables: Tables, dates: IsoDate[]): Promise<AttendanceSnapshot> {
+async function readSnapshot(tables: MonthTables, dates: IsoDate[]): Promise<AttendanceSnapshot> {
   const sortedDates = [...dates].sort();
   const [start, end] = [sortedDates.at(0), sortedDates.at(-1)];
   if (!start || !end) throw new RangeError('dates must not be empty');
@@ -41,7 +40,7 @@ export function markDays(dates: IsoDate[], status: AttendanceStatus): AppThunk<A
     const action = dates.length > 1 ? 'attendance_bulk_marked' : 'attendance_marked';
 
     return dispatch(
-      commitWrite(action, async (tables) => {
+      commitMonthWrite(action, async (tables) => {
         const snapshot = await readSnapshot(tables, dates);
         const days = dates.map((date) => {
           const storedDay = snapshot.records.find((record) => record.date === date);
@@ -65,12 +64,14 @@ export function saveDay(entry: DayEntry): AppThunk {
       { ...entry, leaveType, source: 'app', updatedAt: now.toISOString() },
       toIsoDate(now),
     );
-    await dispatch(commitWrite('attendance_marked', (tables) => tables.attendance.upsert([day])));
+    await dispatch(
+      commitMonthWrite('attendance_marked', (tables) => tables.attendance.upsert([day])),
+    );
   };
 }
 
 export function clearDays(dates: IsoDate[]): AppThunk<AttendanceSnapshot> {
-  return commitWrite('attendance_cleared', async (tables) => {
+  return commitMonthWrite('attendance_cleared', async (tables) => {
     const snapshot = await readSnapshot(tables, dates);
     await tables.attendance.delete(dates);
     return snapshot;
@@ -79,7 +80,7 @@ export function clearDays(dates: IsoDate[]): AppThunk<AttendanceSnapshot> {
 
 /** Undoes the write that returned the snapshot, including `source` and `updatedAt`. */
 export function restoreDays({ dates, records }: AttendanceSnapshot): AppThunk {
-  return commitWrite('attendance_marked', async (tables) => {
+  return commitMonthWrite('attendance_marked', async (tables) => {
     await tables.attendance.delete(dates);
     await tables.attendance.upsert(records);
   });

@@ -2,17 +2,18 @@ import { expenseSchema, type Expense } from '../../models/Expense';
 import type { IsoMonth } from '../../models/fieldSchemas';
 import type { AppThunk } from '../createStore';
 import { viewChanged } from '../viewSlice';
-import { commitWrite } from './commitWrite';
-import { loadRecords } from './loadRecords';
+import { commitMonthWrite } from './commitWrite';
+import { loadVisibleMonths } from './loadRecords';
 
 type NewExpense = Omit<Expense, 'id' | 'createdAt'>;
 
 const expenseDraftSchema = expenseSchema.partial({ id: true });
 
-export function changeExpenseMonth(month: IsoMonth): AppThunk {
+/** Null unloads the month. */
+export function changeExpenseMonth(month: IsoMonth | null): AppThunk {
   return (dispatch) => {
     dispatch(viewChanged({ expenseMonth: month }));
-    return dispatch(loadRecords());
+    return dispatch(loadVisibleMonths());
   };
 }
 
@@ -20,10 +21,10 @@ export function changeExpenseMonth(month: IsoMonth): AppThunk {
 export function saveExpense(expense: NewExpense | Expense): AppThunk {
   return async (dispatch, _getState, { clock }) => {
     const draft = expenseDraftSchema.parse({ createdAt: clock.getNow().toISOString(), ...expense });
-    await dispatch(commitWrite('expense_saved', (tables) => tables.expenses.upsert([draft])));
+    await dispatch(commitMonthWrite('expense_saved', (tables) => tables.expenses.upsert([draft])));
   };
 }
 
 export function deleteExpense(id: number): AppThunk {
-  return commitWrite('expense_deleted', (tables) => tables.expenses.delete([id]));
+  return commitMonthWrite('expense_deleted', (tables) => tables.expenses.delete([id]));
 }

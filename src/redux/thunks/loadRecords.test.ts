@@ -1,6 +1,8 @@
 import { buildAttendance, buildRevision } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
 import { listMonths } from '../../domain/dates/isoMonths';
+import { DEFAULT_APP_SETTINGS } from '../../models/AppSettings';
+import { selectSettings } from '../selectors/configurationSelectors';
 import {
   selectCurrentPayMonth,
   selectSelectedMonth,
@@ -40,6 +42,20 @@ test('ignores a load that ends after a later one', async () => {
   await earlierLoad;
 
   expect(selectSelectedPayMonth(store.getState()).month).toBe('2025-06');
+});
+
+test('reads a changed setting when a month switch overtakes its load', async () => {
+  const { store, services } = await createTestStore({ records });
+  await services.repository.write((tables) =>
+    tables.settings.set({ ...DEFAULT_APP_SETTINGS, currency: '€' }),
+  );
+
+  await Promise.all([
+    store.dispatch(loadRecords()),
+    store.dispatch(changeSelectedMonth('2026-08')),
+  ]);
+
+  expect(selectSettings(store.getState()).currency).toBe('€');
 });
 
 test('withdraws the figures when a load fails', async () => {

@@ -2,19 +2,25 @@ import { NewerDatabaseError } from '../../services/NewerDatabaseError';
 import type { AppThunk } from '../createStore';
 import { readConfiguration } from '../queries/readConfiguration';
 import { readVisibleRecords } from '../queries/readVisibleRecords';
-import { loadFailed, loadStarted, loadSucceeded } from '../recordsSlice';
+import { configurationInvalidated, loadFailed, loadStarted, loadSucceeded } from '../recordsSlice';
 
-/** Reads what the current view shows into the store. A failure is stored as `loadError`. */
-export function loadRecords(): AppThunk {
+/**
+ * Reads the months of the current view into the store, and the configuration if it is stale. A
+ * failure is stored as `loadError`.
+ */
+export function loadVisibleMonths(): AppThunk {
   return async (dispatch, getState, { repository, flagStore, deviceSettings, telemetry }) => {
     dispatch(loadStarted());
     const { view, records } = getState();
+    const currentConfiguration = records.isConfigurationStale ? null : records.configuration;
     const isLatestLoad = () => getState().records.loadCount === records.loadCount;
 
     try {
-      const flags = await flagStore.read();
+      const flags = currentConfiguration?.flags ?? (await flagStore.read());
       const loadedRecords = await repository.read(async (tables) => {
-        const configuration = await readConfiguration(tables, flags, deviceSettings.getLocale());
+        const configuration =
+          currentConfiguration ??
+          (await readConfiguration(tables, flags, deviceSettings.getLocale()));
         const { payCycleStartDay } = configuration.settings;
         return {
           configuration,
@@ -27,5 +33,13 @@ export function loadRecords(): AppThunk {
       const loadError = error instanceof NewerDatabaseError ? 'newerDatabase' : 'unreadable';
       if (isLatestLoad()) dispatch(loadFailed(loadError));
     }
+  };
+}
+
+/** Reads the configuration and the visible months. */
+export function loadRecords(): AppThunk {
+  return (dispatch) => {
+    dispatch(configurationInvalidated());
+    return dispatch(loadVisibleMonths());
   };
 }

@@ -1,14 +1,14 @@
 import type { IsoMonth } from '../../models/fieldSchemas';
 import { payslipSchema, type Payslip } from '../../models/Payslip';
 import type { AppThunk } from '../createStore';
-import { commitWrite } from './commitWrite';
+import { commitMonthWrite } from './commitWrite';
 
 export function savePayslip(payslip: Payslip): AppThunk {
-  return commitWrite('payslip_checked', (tables) =>
+  return commitMonthWrite('payslip_checked', (tables) =>
     tables.payslips.upsert([payslipSchema.parse(payslip)]),
   );
 }
 
 export function deletePayslip(month: IsoMonth): AppThunk {
-  return commitWrite('payslip_deleted', (tables) => tables.payslips.delete([month]));
+  return commitMonthWrite('payslip_deleted', (tables) => tables.payslips.delete([month]));
 }

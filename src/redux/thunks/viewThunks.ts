@@ -3,7 +3,7 @@ import type { IsoMonth } from '../../models/fieldSchemas';
 import type { AppThunk } from '../createStore';
 import { selectCurrentMonth } from '../selectors/payMonthSelectors';
 import { viewChanged } from '../viewSlice';
-import { loadRecords } from './loadRecords';
+import { loadRecords, loadVisibleMonths } from './loadRecords';
 
 export function refreshToday(): AppThunk {
   return (dispatch, _getState, { clock }) => {
@@ -16,6 +16,6 @@ export function changeSelectedMonth(month: IsoMonth): AppThunk {
   return (dispatch, getState) => {
     const isCurrentMonth = month === selectCurrentMonth(getState());
     dispatch(viewChanged({ selectedMonth: isCurrentMonth ? null : month }));
-    return dispatch(loadRecords());
+    return dispatch(loadVisibleMonths());
   };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
@@ -6,6 +5,7 @@ import { Divider } from '../../../components/layout/Divider';
 import { AppText } from '../../../components/text/AppText';
 import type { MonthBalance } from '../../../domain/expenses/calculateMonthBalance';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
+import type { IsoMonth } from '../../../models/fieldSchemas';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectMonthBalances } from '../../../redux/selectors/expenseSelectors';
 import { changeExpenseMonth } from '../../../redux/thunks/expenseThunks';
@@ -20,12 +20,21 @@ interface TrendChartCardProps {
   listedBalance: MonthBalance;
 }
 
+interface TrendChartCardProps {
+  listedBalance: MonthBalance;
+  selectedMonth: IsoMonth;
+  onSelectMonth: (month: IsoMonth) => void;
+}
+
 /** Six months of income and expenses, and the figures of the month that was tapped. */
-export function TrendChartCard({ listedBalance }: TrendChartCardProps) {
+export function TrendChartCard({
+  listedBalance,
+  selectedMonth,
+  onSelectMonth,
+}: TrendChartCardProps) {
   const { t, formatMonth } = useLocalization();
   const dispatch = useAppDispatch();
   const balances = useAppSelector(selectMonthBalances);
-  const [selectedMonth, setSelectedMonth] = useState(listedBalance.month);
   const selectedBalance = balances.find(({ month }) => month === selectedMonth) ?? listedBalance;
   const maxAmount = Math.max(
     ...balances.flatMap(({ incomeTotal, expenseTotal }) => [incomeTotal, expenseTotal]),
@@ -49,7 +58,7 @@ export function TrendChartCard({ listedBalance }: TrendChartCardProps) {
             balance={balance}
             maxAmount={maxAmount}
             isSelected={balance.month === selectedMonth}
-            onSelect={() => setSelectedMonth(balance.month)}
+            onSelect={() => onSelectMonth(balance.month)}
           />
         ))}
       </View>

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type PropsWithChildren } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import {
   type ExpenseListItem,
 } from '../../../domain/expenses/buildExpenseListItems';
 import type { Expense } from '../../../models/Expense';
+import type { IsoMonth } from '../../../models/fieldSchemas';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectCategories } from '../../../redux/selectors/configurationSelectors';
 import { SIZES, SPACING } from '../../../theme/metrics';
@@ -18,6 +19,7 @@ import { DayHeading } from './DayHeading';
 import { ExpenseRow } from './ExpenseRow';
 
 interface ExpenseListProps extends PropsWithChildren {
+  month: IsoMonth;
   expenses: Expense[];
   onClearFilters: () => void;
 }
@@ -33,15 +35,19 @@ function renderItem({ item }: { item: ExpenseListItem }) {
 }
 
 /** Fills its parent. `children` scroll with the list, above its first day. */
-export function ExpenseList({ expenses, onClearFilters, children }: ExpenseListProps) {
+export function ExpenseList({ month, expenses, onClearFilters, children }: ExpenseListProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const categories = useAppSelector(selectCategories);
   const items = useMemo(() => buildExpenseListItems(expenses, categories), [expenses, categories]);
+  const listRef = useRef<FlashListRef<ExpenseListItem>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [month]);
 
   return (
     <View style={StyleSheet.absoluteFill}>
       <FlashList
+        ref={listRef}
         testID="expenseList"
         data={items}
         renderItem={renderItem}
