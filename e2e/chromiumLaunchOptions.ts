@@ -14,4 +14,6 @@ function findChromium() {
 
 export const chromiumLaunchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+  // Without a graphics card, emulating one is slower than plain software rendering.
+  args: ['--disable-gpu'],
 };

@@ -2,7 +2,8 @@ import { expect, test } from '@playwright/test';
 import { LANGUAGES } from '../src/models/Language';
 import { listLabelDefects } from './listLabelDefects';
 import { openPreview } from './openPreview';
-import { openScreenState, SCREEN_STATES } from './screenStates';
+import { openScreenState, SCREEN_STATES, SETTLE_DURATION_MS } from './screenStates';
+import { stateTest } from './stateTest';
 
 /** The fullest state of each screen and main sheet. `npm run screenshots` checks all the others. */
 const STATE_NAMES = [
@@ -35,12 +36,13 @@ test.use({ viewport: { width: 320, height: 640 } });
 
 for (const language of LANGUAGES) {
   for (const stateName of STATE_NAMES) {
-    test(`${stateName} fits 320 points in ${language}`, async ({ page }) => {
+    stateTest(`${stateName} fits 320 points in ${language}`, async ({ page }) => {
       await openScreenState(
         page,
         SCREEN_STATES.find(({ name }) => name === stateName),
         language,
       );
+      await page.waitForTimeout(SETTLE_DURATION_MS);
 
       await expect.poll(() => listLabelDefects(page), { timeout: 3000 }).toEqual([]);
     });

@@ -62,7 +62,8 @@ function inspectTextNodes() {
     const node = walker.currentNode;
     if (!node.data.trim() || !node.parentElement.checkVisibility({ visibilityProperty: true }))
       continue;
-    const defect = findDefect(node);
+    // A text field scrolls its own content.
+    const defect = node.parentElement.tagName !== 'TEXTAREA' && findDefect(node);
     if (defect) defects.push(`"${node.data}" ${defect}`);
   }
   return defects;

@@ -11,7 +11,7 @@ import { settingsStates } from './states/settingsStates';
 import { openPreview } from './openPreview';
 
 /** Covers a write, its reload and a sheet's animation. */
-const SETTLE_DURATION_MS = 500;
+export const SETTLE_DURATION_MS = 500;
 
 /** Each has a `name`, the preview's `query`, and optionally the steps that `open` it. */
 export const SCREEN_STATES = [
@@ -30,5 +30,4 @@ export const SCREEN_STATES = [
 export async function openScreenState(page, { query, open }, language) {
   const app = await openPreview(page, { ...query, language });
   await open?.(app);
-  await page.waitForTimeout(SETTLE_DURATION_MS);
 }
