@@ -12,7 +12,7 @@ export const DATE_FORMATS = [
   'yyyy-MM-dd',
 ] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export const MAX_CURRENCY_SYMBOL_LENGTH = 5;
+const MAX_CURRENCY_SYMBOL_LENGTH = 5;
 /** No part of a symbol may read as a number. */
 export const CURRENCY_SYMBOL_PATTERN = /^(?![.,-])\D*$/;
 export const MAX_SLIP_NAME_LENGTH = 60;

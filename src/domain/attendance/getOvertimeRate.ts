@@ -1,7 +1,7 @@
 import type { MinorUnits } from '../../models/fieldSchemas';
 import type { SalaryProfile } from '../../models/SalaryProfile';
-import { isOffDayOrHoliday } from '../salary/calculateOvertimeLines';
 import type { ClassifiedDay } from './classifyDays';
+import { isOffDayOrHoliday } from './isOffDayOrHoliday';
 
 /** The hourly rate of the overtime on `day`. */
 export function getOvertimeRate(

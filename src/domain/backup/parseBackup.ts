@@ -7,7 +7,7 @@ import { backupFileSchema, type BackupFile } from './backupFileSchema';
 import { BACKUP_APP_KEY, BACKUP_SCHEMA_VERSION, MAX_BACKUP_BYTE_COUNT } from './backupFormat';
 import { findConstraintViolation } from './findConstraintViolation';
 
-export interface Backup {
+interface Backup {
   exportedAt: string;
   records: AppRecords;
   /** Components belong to a profile, so a file that has them without one cannot keep them. */

@@ -16,5 +16,5 @@ export type RecordCounts = Record<(typeof RECORD_LIST_NAMES)[number], number>;
 
 /** The settings and the reminder are not counted. */
 export function countRecords(records: AppRecords): number {
-  return sumBy([...RECORD_LIST_NAMES], (name) => records[name].length);
+  return sumBy(RECORD_LIST_NAMES, (name) => records[name].length);
 }

@@ -2,7 +2,8 @@ import type { Category } from '../../models/Category';
 import type { Expense } from '../../models/Expense';
 import type { IsoDate, MinorUnits } from '../../models/fieldSchemas';
 import { groupBy } from '../collections/groupBy';
-import { sumBy } from '../collections/sumBy';
+import { sumAmounts } from '../money/sumAmounts';
+import { createCategoryLookup } from './createCategoryLookup';
 
 export interface DayItem {
   type: 'day';
@@ -25,18 +26,17 @@ export function buildExpenseListItems(
   expenses: Expense[],
   categories: Category[],
 ): ExpenseListItem[] {
-  const categoriesById = new Map(categories.map((category) => [category.id, category]));
+  const getCategory = createCategoryLookup(categories);
 
   function buildExpenseItem(expense: Expense, index: number, dayExpenses: Expense[]): ExpenseItem {
-    const category = categoriesById.get(expense.categoryId);
-    if (!category) throw new Error(`categories lacks categoryId ${expense.categoryId}`);
+    const category = getCategory(expense.categoryId);
     const isLastOfDay = index === dayExpenses.length - 1;
     return { type: 'expense', expense, category, isFirstOfDay: index === 0, isLastOfDay };
   }
 
   const expensesByDate = groupBy([...expenses].reverse(), (expense) => expense.date);
   return [...expensesByDate].flatMap(([date, dayExpenses]): ExpenseListItem[] => [
-    { type: 'day', date, total: sumBy(dayExpenses, (expense) => expense.amount) },
+    { type: 'day', date, total: sumAmounts(dayExpenses) },
     ...dayExpenses.map(buildExpenseItem),
   ]);
 }

@@ -1,6 +1,6 @@
 import type { IsoMonth, MinorUnits } from '../../models/fieldSchemas';
 import type { IncomeEntry } from '../../models/IncomeEntry';
-import { sumBy } from '../collections/sumBy';
+import { sumAmounts } from '../money/sumAmounts';
 import { hasRecordedPay } from '../salary/hasRecordedPay';
 import type { PayMonth } from '../salary/summarizePayMonth';
 
@@ -31,7 +31,7 @@ export function calculateMonthBalance(
   const otherIncomeEntries = incomeEntries.filter(
     (entry) => entry.month === payMonth.month && entry.source === 'manual',
   );
-  const otherIncome = sumBy(otherIncomeEntries, (entry) => entry.amount);
+  const otherIncome = sumAmounts(otherIncomeEntries);
   const incomeTotal = (estimatedSalary ?? 0) + otherIncome;
   return {
     month: payMonth.month,

@@ -2,7 +2,7 @@ import type { Category } from '../../models/Category';
 import type { Expense } from '../../models/Expense';
 import type { MinorUnits } from '../../models/fieldSchemas';
 import { groupBy } from '../collections/groupBy';
-import { sumBy } from '../collections/sumBy';
+import { sumAmounts } from '../money/sumAmounts';
 
 export interface CategoryTotal {
   category: Category;
@@ -16,7 +16,7 @@ export function sumByCategory(expenses: Expense[], categories: Category[]): Cate
     .flatMap((category) => {
       const categoryExpenses = expensesByCategoryId.get(category.id);
       if (!categoryExpenses) return [];
-      return { category, total: sumBy(categoryExpenses, (expense) => expense.amount) };
+      return { category, total: sumAmounts(categoryExpenses) };
     })
     .sort((first, second) => second.total - first.total || first.category.id - second.category.id);
 }

@@ -1,7 +1,7 @@
 import { getNumberConventions } from './getNumberConventions';
 import { ARABIC_DECIMAL_SEPARATOR, normalizeNumberText } from './normalizeNumberText';
 
-export type NumberError =
+type NumberError =
   | 'empty'
   | 'notANumber'
   | 'negative'

@@ -1,5 +1,6 @@
 import type { AttendanceMark } from '../../models/AttendanceDay';
 import type { ClassifiedDay } from '../attendance/classifyDays';
+import { createMark } from '../attendance/createMark';
 import { listUnmarkedDates } from '../attendance/listUnmarkedDates';
 import { calculateSalary } from '../salary/calculateSalary';
 import { projectSalary } from '../salary/projectSalary';
@@ -14,12 +15,7 @@ function assumeProjection(input: SalaryInput, days: ClassifiedDay[]): Candidate 
 }
 
 function assumeUnmarkedDaysWorked(input: SalaryInput, days: ClassifiedDay[]): Candidate | null {
-  const marks = listUnmarkedDates(days).map((date): AttendanceMark => ({
-    date,
-    status: 'present',
-    leaveType: null,
-    otHours: 0,
-  }));
+  const marks = listUnmarkedDates(days).map((date) => createMark(date, 'present'));
   if (marks.length === 0) return null;
   return {
     cause: { type: 'unmarkedDays', dayCount: marks.length },

@@ -1,9 +1,8 @@
 import type { AttendanceMark } from '../../models/AttendanceDay';
-import type { MinorUnits } from '../../models/fieldSchemas';
 import type { SalaryProfile } from '../../models/SalaryProfile';
 import type { ClassifiedDay } from '../attendance/classifyDays';
-import { sumBy } from '../collections/sumBy';
-import { isOffDayOrHoliday } from '../salary/calculateOvertimeLines';
+import { createMark } from '../attendance/createMark';
+import { groupDaysByOvertimeRate, type OvertimeGroup } from '../salary/groupDaysByOvertimeRate';
 import type { QuantityRange } from './searchHalfSteps';
 
 /** Beyond this, a match with overtime that was never recorded is more likely a coincidence. */
@@ -17,39 +16,26 @@ function setTotalHours(
 ): AttendanceMark[] {
   return days.map((day) => {
     const { date, record } = day;
-    const mark = record ?? { date, status: 'absent', leaveType: null, otHours: 0 };
+    const mark = record ?? createMark(date, 'absent');
     return rateDays.includes(day)
       ? { ...mark, otHours: day === rateDays[0] ? totalHours : 0 }
       : mark;
   });
 }
 
-/** For each overtime rate above zero, the range by which its hours can change. */
-export function listOvertimeRanges(
-  days: ClassifiedDay[],
-  { otRatePerHour, offDayOtRatePerHour }: SalaryProfile,
-): QuantityRange[] {
-  function listRateRanges(
-    type: 'overtime' | 'offDayOvertime',
-    rateDays: ClassifiedDay[],
-    ratePerHour: MinorUnits,
-  ): QuantityRange[] {
-    if (ratePerHour === 0 || rateDays.length === 0) return [];
-    const recordedHours = sumBy(rateDays, (day) => day.record?.otHours ?? 0);
-    return [
-      {
-        min: -recordedHours,
-        max: MAX_UNRECORDED_HOURS,
-        buildAttendance: (hours) => setTotalHours(days, rateDays, recordedHours + hours),
-        buildCause: (hours) => ({ type, hours, recordedHours, ratePerHour }),
-      },
-    ];
-  }
+function buildRange(days: ClassifiedDay[], group: OvertimeGroup): QuantityRange {
+  const { type, ratePerHour, hours: recordedHours } = group;
+  return {
+    min: -recordedHours,
+    max: MAX_UNRECORDED_HOURS,
+    buildAttendance: (hours) => setTotalHours(days, group.days, recordedHours + hours),
+    buildCause: (hours) => ({ type, hours, recordedHours, ratePerHour }),
+  };
+}
 
-  if (offDayOtRatePerHour === null) return listRateRanges('overtime', days, otRatePerHour);
-  const regularDays = days.filter((day) => !isOffDayOrHoliday(day));
-  return [
-    ...listRateRanges('overtime', regularDays, otRatePerHour),
-    ...listRateRanges('offDayOvertime', days.filter(isOffDayOrHoliday), offDayOtRatePerHour),
-  ];
+/** For each overtime rate above zero, the range by which its hours can change. */
+export function listOvertimeRanges(days: ClassifiedDay[], profile: SalaryProfile): QuantityRange[] {
+  return groupDaysByOvertimeRate(days, profile)
+    .filter((group) => group.ratePerHour > 0 && group.days.length > 0)
+    .map((group) => buildRange(days, group));
 }

@@ -2,6 +2,7 @@ import type { AttendanceMark } from '../../models/AttendanceDay';
 import type { IsoDate, IsoMonth, MinorUnits } from '../../models/fieldSchemas';
 import type { SalaryProfile } from '../../models/SalaryProfile';
 import { classifyDays, type ClassifiedDay } from '../attendance/classifyDays';
+import { createMark } from '../attendance/createMark';
 import { getPayMonthOfDate, getPayPeriod } from '../dates/payPeriods';
 import { calculateBasicLine } from '../salary/calculateBasicLine';
 import { projectSalary } from '../salary/projectSalary';
@@ -26,7 +27,7 @@ function markFirstDay(
 ): AttendanceMark[] {
   const period = getPayPeriod(month, payCycleStartDay);
   const day = classifyDays(period, [], profile, period.start).find(predicate);
-  return day ? [{ date: day.date, status: 'present', leaveType: null, otHours: 0, ...fields }] : [];
+  return day ? [{ ...createMark(day.date, 'present'), ...fields }] : [];
 }
 
 /** The pay for a period in which each working day without a record in `attendance` is worked. */

@@ -2,10 +2,10 @@ import type { MinorUnits } from '../../models/fieldSchemas';
 import type { PayComponent } from '../../models/PayComponent';
 import type { SalaryProfile } from '../../models/SalaryProfile';
 import { calculatePercentage } from '../money/scaleAmount';
+import { sumAmounts } from '../money/sumAmounts';
 import { calculateBasicLine } from './calculateBasicLine';
 import { calculateComponentLines } from './calculateComponentLines';
 import type { SalaryLine } from './SalaryBreakdown';
-import { sumLines } from './sumLines';
 
 /** Basic and recurring allowances at full attendance. */
 function calculateFullMonthWage(
@@ -15,7 +15,7 @@ function calculateFullMonthWage(
 ): MinorUnits {
   const fullAttendance = { paidDayCount: workingDayCount, divisor: workingDayCount };
   const basic = calculateBasicLine(profile, fullAttendance).amount;
-  return basic + sumLines(calculateComponentLines(allowances, basic, fullAttendance));
+  return basic + sumAmounts(calculateComponentLines(allowances, basic, fullAttendance));
 }
 
 export function calculateEsicLine(

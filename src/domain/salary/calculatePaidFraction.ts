@@ -5,7 +5,7 @@ import type { PaidFraction } from './SalaryBreakdown';
 const FULLY_PAID: PaidFraction = { paidDayCount: 1, divisor: 1 };
 
 /** The number of days by which the monthly basic is divided. */
-export function getDayRateDivisor(basis: SalaryProfile['dayRateBasis'], counts: DayCounts): number {
+function getDayRateDivisor(basis: SalaryProfile['dayRateBasis'], counts: DayCounts): number {
   const divisors = {
     workingDays: counts.workingDayCount,
     calendarDays: counts.calendarDayCount,

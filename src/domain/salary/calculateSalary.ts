@@ -2,6 +2,7 @@ import type { PayItemKind } from '../../models/PayComponent';
 import { classifyDays } from '../attendance/classifyDays';
 import { countDays } from '../attendance/countDays';
 import { getPayPeriod } from '../dates/payPeriods';
+import { sumAmounts } from '../money/sumAmounts';
 import { calculateBasicLine } from './calculateBasicLine';
 import { calculateComponentLines } from './calculateComponentLines';
 import { calculateEsicLine } from './calculateEsicLine';
@@ -10,7 +11,6 @@ import { calculatePaidFraction } from './calculatePaidFraction';
 import { calculatePfLine } from './calculatePfLine';
 import type { SalaryBreakdown, SalaryLine } from './SalaryBreakdown';
 import type { SalaryInput } from './SalaryInput';
-import { sumLines } from './sumLines';
 
 function listAdjustmentLines(input: SalaryInput, kind: PayItemKind): SalaryLine[] {
   return input.adjustments
@@ -38,11 +38,11 @@ export function calculateSalary(input: SalaryInput): SalaryBreakdown {
   ];
   const overtimeLines = calculateOvertimeLines(profile, days);
   const earningLines = [basicLine, ...allowanceLines, ...overtimeLines];
-  const gross = sumLines(earningLines);
+  const gross = sumAmounts(earningLines);
 
   const pfAllowances = allowances.filter((allowance) => allowance.includedInPfWage);
   const pfWage =
-    earnedBasic + sumLines(calculateComponentLines(pfAllowances, earnedBasic, paidFraction));
+    earnedBasic + sumAmounts(calculateComponentLines(pfAllowances, earnedBasic, paidFraction));
   const pfLines = profile.pfEnabled ? [calculatePfLine(profile, pfWage)] : [];
   const esicLines = profile.esicEnabled
     ? [calculateEsicLine(profile, gross, allowances, counts.workingDayCount)]
@@ -52,7 +52,7 @@ export function calculateSalary(input: SalaryInput): SalaryBreakdown {
     ...listAdjustmentLines(input, 'deduction'),
   ];
   const deductionLines = [...pfLines, ...esicLines, ...otherDeductionLines];
-  const deductionTotal = sumLines(deductionLines);
+  const deductionTotal = sumAmounts(deductionLines);
 
   return {
     ...counts,
@@ -62,12 +62,12 @@ export function calculateSalary(input: SalaryInput): SalaryBreakdown {
     earningLines,
     deductionLines,
     earnedBasic,
-    allowanceTotal: sumLines(allowanceLines),
-    otPay: sumLines(overtimeLines),
+    allowanceTotal: sumAmounts(allowanceLines),
+    otPay: sumAmounts(overtimeLines),
     gross,
-    pf: sumLines(pfLines),
-    esic: sumLines(esicLines),
-    otherDeductionTotal: sumLines(otherDeductionLines),
+    pf: sumAmounts(pfLines),
+    esic: sumAmounts(esicLines),
+    otherDeductionTotal: sumAmounts(otherDeductionLines),
     deductionTotal,
     net: Math.max(gross - deductionTotal, 0),
     isNetFloored: deductionTotal > gross,

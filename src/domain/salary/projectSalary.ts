@@ -1,5 +1,5 @@
-import type { AttendanceMark } from '../../models/AttendanceDay';
 import { classifyDays } from '../attendance/classifyDays';
+import { createMark } from '../attendance/createMark';
 import { getPayPeriod } from '../dates/payPeriods';
 import { calculateSalary } from './calculateSalary';
 import type { SalaryBreakdown } from './SalaryBreakdown';
@@ -14,7 +14,7 @@ export function projectSalary(input: SalaryInput): SalaryBreakdown {
     .filter(
       (day) => day.date >= input.today && !day.record && !day.isOffDay && !day.isBeforeJoining,
     )
-    .map(({ date }): AttendanceMark => ({ date, status: 'present', leaveType: null, otHours: 0 }));
+    .map(({ date }) => createMark(date, 'present'));
 
   return calculateSalary({
     ...input,

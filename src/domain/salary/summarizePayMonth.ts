@@ -7,8 +7,9 @@ import type { SalaryRevision } from '../../models/SalaryRevision';
 import { classifyDays, type AttendanceRules, type ClassifiedDay } from '../attendance/classifyDays';
 import { countDays, type DayCounts } from '../attendance/countDays';
 import { getPayPeriod, getPeriodPhase, type PeriodPhase } from '../dates/payPeriods';
+import { findGoverningRevision } from '../revisions/findGoverningRevision';
+import { getStartMonth } from '../revisions/getRevisionSpan';
 import { calculateSalary } from './calculateSalary';
-import { findRevisionInForce } from './findRevisionInForce';
 import { projectSalary } from './projectSalary';
 import type { SalaryBreakdown } from './SalaryBreakdown';
 import type { SalaryInput } from './SalaryInput';
@@ -47,14 +48,21 @@ export interface PayMonth extends PayMonthRecords {
 
 const RULES_WITHOUT_PROFILE: AttendanceRules = { ...DEFAULT_SALARY_PROFILE, weeklyOffs: [] };
 
-function estimateSalary(
+export function toSalaryInput(
   { month, attendance, adjustments }: PayMonthRecords,
   { today, payCycleStartDay }: PayContext,
+  { profile, components }: SalaryRevision,
+): SalaryInput {
+  return { month, today, payCycleStartDay, profile, components, adjustments, attendance };
+}
+
+function estimateSalary(
+  records: PayMonthRecords,
+  context: PayContext,
   revision: SalaryRevision,
   phase: PeriodPhase,
 ): SalaryEstimate {
-  const { profile, components } = revision;
-  const input = { month, today, payCycleStartDay, profile, components, adjustments, attendance };
+  const input = toSalaryInput(records, context, revision);
   const projection = phase === 'running' ? projectSalary(input) : null;
   return { revision, input, breakdown: calculateSalary(input), projection };
 }
@@ -63,13 +71,13 @@ function estimateSalary(
 export function summarizePayMonth(records: PayMonthRecords, context: PayContext): PayMonth {
   const period = getPayPeriod(records.month, context.payCycleStartDay);
   const phase = getPeriodPhase(period, context.today);
-  const revisionInForce = findRevisionInForce(context.revisions, records.month);
-  const revision = revisionInForce ?? context.revisions[0];
+  const revision = findGoverningRevision(context.revisions, records.month);
   const rules = revision?.profile ?? RULES_WITHOUT_PROFILE;
   const days = classifyDays(period, records.attendance, rules, context.today);
 
-  const isEstimated = revisionInForce !== undefined || records.attendance.length > 0;
-  const estimate =
-    revision && isEstimated ? estimateSalary(records, context, revision, phase) : null;
+  const isEstimated =
+    revision !== undefined &&
+    (getStartMonth(revision) <= records.month || records.attendance.length > 0);
+  const estimate = isEstimated ? estimateSalary(records, context, revision, phase) : null;
   return { ...records, period, phase, days, counts: countDays(days), estimate };
 }

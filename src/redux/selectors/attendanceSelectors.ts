@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getPayMonthOfDate } from '../../domain/dates/payPeriods';
-import { findRevisionInForce } from '../../domain/salary/findRevisionInForce';
+import { findGoverningRevision } from '../../domain/revisions/findGoverningRevision';
 import type { SalaryInput } from '../../domain/salary/SalaryInput';
+import { toSalaryInput } from '../../domain/salary/summarizePayMonth';
 import type { IsoDate } from '../../models/fieldSchemas';
 import type { RootState } from '../createStore';
 import { selectPayContext, selectPayCycleStartDay, selectPayMonth } from './payMonthSelectors';
@@ -21,11 +22,9 @@ export function selectDay(state: RootState, date: IsoDate) {
  */
 export const selectSalaryInputOfDate = createSelector(
   [selectPayMonthOfDate, selectPayContext],
-  (payMonth, { revisions, today, payCycleStartDay }): SalaryInput | null => {
-    const [firstRevision] = revisions;
-    if (!payMonth || !firstRevision) return null;
-    const { month, attendance, adjustments } = payMonth;
-    const { profile, components } = findRevisionInForce(revisions, month) ?? firstRevision;
-    return { month, today, payCycleStartDay, profile, components, adjustments, attendance };
+  (payMonth, context): SalaryInput | null => {
+    if (!payMonth) return null;
+    const revision = findGoverningRevision(context.revisions, payMonth.month);
+    return revision ? toSalaryInput(payMonth, context, revision) : null;
   },
 );

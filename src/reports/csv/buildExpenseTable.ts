@@ -1,6 +1,6 @@
+import { createCategoryLookup } from '../../domain/expenses/createCategoryLookup';
 import type { ExpenseRecords } from '../../domain/reports/ReportRecords';
 import type { Localization } from '../../i18n/createLocalization';
-import { createCategoryLookup } from '../createCategoryLookup';
 import { createCsvTable, formatCsvAmount, type CsvTable } from './createCsvTable';
 
 /** One row for each expense. */

@@ -1,10 +1,9 @@
-import { sumBy } from '../../domain/collections/sumBy';
+import { createCategoryLookup } from '../../domain/expenses/createCategoryLookup';
 import { sumByCategory, type CategoryTotal } from '../../domain/expenses/sumByCategory';
+import { sumAmounts } from '../../domain/money/sumAmounts';
 import type { ExpenseRecords } from '../../domain/reports/ReportRecords';
 import type { Localization } from '../../i18n/createLocalization';
 import { EXPENSE_KINDS, type Expense } from '../../models/Expense';
-import type { MinorUnits } from '../../models/fieldSchemas';
-import { createCategoryLookup } from '../createCategoryLookup';
 import { buildTable, type TableContent } from '../layout/buildTable';
 import { buildTablePair } from '../layout/buildTablePair';
 import { buildShareBar, buildTotalPanel } from '../layout/panelBlocks';
@@ -12,10 +11,6 @@ import type { ReportSection } from '../layout/renderPages';
 import type { ReportContext } from '../ReportContext';
 import { buildNameBlocks } from './buildNameBlocks';
 import { describePeriod } from './describePeriod';
-
-function sumAmounts(expenses: Expense[]): MinorUnits {
-  return sumBy(expenses, (expense) => expense.amount);
-}
 
 function describeCategoryTotals(
   categoryTotals: CategoryTotal[],

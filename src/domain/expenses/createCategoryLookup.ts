@@ -1,4 +1,4 @@
-import type { Category } from '../models/Category';
+import type { Category } from '../../models/Category';
 
 export function createCategoryLookup(categories: Category[]): (categoryId: number) => Category {
   const categoriesById = new Map(categories.map((category) => [category.id, category]));
