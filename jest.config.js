@@ -38,7 +38,7 @@ function createPlatformProject(platform, testMatch) {
     testMatch,
     transform: { ...transform, '\\.woff2$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns,
-    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/setUpNativeMocks.ts'],
   };
 }
 
@@ -48,7 +48,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
+      testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
       roots,
       testMatch: ['**/*.test.ts', '!**/*.platform.test.ts'],
       transform,

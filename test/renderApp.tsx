@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { App } from '../src/App';
+import { flushAsyncWork } from './actions/userActions';
 import { createTestServices } from './createTestServices';
-import { flushAsyncWork } from './userActions';
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { fillField, openTab, pressButton, pressControl } from '../actions/userActions';
 import { buildAdjustment, buildRevision } from '../builders';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { renderApp } from '../renderApp';
-import { fillField, openTab, pressButton, pressControl } from '../userActions';
 
 /** The net is 26,000 before `adjustments`. */
 async function openSalary(adjustments = []) {
@@ -46,13 +47,13 @@ test('a suggestion fills in the name', async () => {
 });
 
 test('stores an item in the selected month', async () => {
-  const { repository } = await openSalary();
+  const services = await openSalary();
   await pressButton('Next month');
 
   await pressButton('Add a bonus or arrears');
   await saveItem(' Arrears ', '750.50');
 
-  expect(await repository.read((tables) => tables.adjustments.listAll())).toEqual([
+  expect(await listStoredRecords(services, 'adjustments')).toEqual([
     { id: 1, month: '2026-10', kind: 'allowance', name: 'Arrears', amount: 750_50 },
   ]);
 });

@@ -4,12 +4,12 @@ import {
   openBackupScreen,
   openDeletionSheet,
   pickBackupFile,
-} from '../backup/backupActions';
-import { buildFullRecords } from '../backup/buildFullRecords';
-import { readStoredState } from '../backup/readStoredState';
+} from '../actions/backupActions';
+import { openTab, pressButton } from '../actions/userActions';
 import { buildAttendanceDay, buildExpense } from '../builders';
+import { buildFullRecords } from '../fixtures/buildFullRecords';
+import { readStoredState } from '../queries/readStoredState';
 import { renderApp } from '../renderApp';
-import { openTab, pressButton } from '../userActions';
 
 async function renderWithCreatedBackup(records = {}) {
   const services = await renderApp({ records });

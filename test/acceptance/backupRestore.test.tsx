@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { openBackupScreen, pickBackupFile } from '../backup/backupActions';
-import { readStoredState } from '../backup/readStoredState';
+import { openBackupScreen, pickBackupFile } from '../actions/backupActions';
+import { openTab, pressButton } from '../actions/userActions';
 import { buildExpense } from '../builders';
 import backupV1 from '../fixtures/backup-v1.json';
+import { readStoredState } from '../queries/readStoredState';
 import { launchApp, renderApp } from '../renderApp';
-import { openTab, pressButton } from '../userActions';
 
 const arabicBackup = { ...backupV1, settings: { ...backupV1.settings, language: 'ar' } };
 

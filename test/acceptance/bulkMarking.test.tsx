@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { getDayCell, renderCalendar, toggleDay } from '../actions/calendarActions';
+import { openTab, pressButton, pressControl } from '../actions/userActions';
 import { buildAttendanceDay, buildRevision } from '../builders';
-import { getDayCell, readAttendance, renderCalendar, toggleDay } from '../calendarActions';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { renderApp } from '../renderApp';
-import { openTab, pressButton, pressControl } from '../userActions';
 
 const DETAILED_DAY = buildAttendanceDay({ otHours: 2, note: 'Audit', source: 'notification' });
 
@@ -50,7 +51,7 @@ test('marks the selected days, and keeps their overtime and notes', async () => 
 
   await pressButton('Half Day');
 
-  expect(await readAttendance(services)).toMatchObject([
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([
     { date: '2026-09-01', status: 'half', otHours: 2, note: 'Audit' },
     { date: '2026-09-03', status: 'half' },
   ]);
@@ -62,7 +63,7 @@ test('clears the selected days', async () => {
 
   await pressButton('Clear marks');
 
-  expect(await readAttendance(services)).toEqual([]);
+  expect(await listStoredRecords(services, 'attendance')).toEqual([]);
 });
 
 test.each(['Absent', 'Clear marks'])(
@@ -75,7 +76,7 @@ test.each(['Absent', 'Clear marks'])(
 
     await pressButton('Undo');
 
-    expect(await readAttendance(services)).toEqual([DETAILED_DAY]);
+    expect(await listStoredRecords(services, 'attendance')).toEqual([DETAILED_DAY]);
   },
 );
 
@@ -123,7 +124,7 @@ test('does not mark a selected day of a month that is not shown', async () => {
 
   await pressButton('Present');
 
-  expect(await readAttendance(services)).toMatchObject([{ date: '2026-08-31' }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([{ date: '2026-08-31' }]);
 });
 
 test('ends the selection on Android back', async () => {
@@ -156,5 +157,5 @@ test('keeps the selection and the stored days when the write fails', async () =>
 
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByText('2 days selected')).toBeVisible();
-  expect(await readAttendance(services)).toEqual([DETAILED_DAY]);
+  expect(await listStoredRecords(services, 'attendance')).toEqual([DETAILED_DAY]);
 });

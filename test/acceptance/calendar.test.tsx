@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import * as dayCellDescription from '../../src/pages/calendar/describeDayCell';
+import { getDayCell, openDay, renderCalendar } from '../actions/calendarActions';
+import { fillField, pressButton, pressControl } from '../actions/userActions';
 import { buildAttendance, buildAttendanceDay } from '../builders';
-import { getDayCell, openDay, renderCalendar } from '../calendarActions';
-import { fillField, pressButton, pressControl } from '../userActions';
 
 test('acceptance check 4: 2.5 hours at 150 add 375 of overtime pay and a badge', async () => {
   await renderCalendar({ attendance: [buildAttendanceDay({ otHours: 2 })] });

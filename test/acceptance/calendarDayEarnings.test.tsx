@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { openDay, renderCalendar } from '../actions/calendarActions';
+import { fillField, pressButton, pressControl } from '../actions/userActions';
 import { buildAttendanceDay } from '../builders';
-import { openDay, renderCalendar } from '../calendarActions';
-import { fillField, pressButton, pressControl } from '../userActions';
 
 test('shows what a day earns before it is saved', async () => {
   await renderCalendar();

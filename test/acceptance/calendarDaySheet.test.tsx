@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { getDayCell, openDay, renderCalendar } from '../actions/calendarActions';
+import { fillField, pressButton, pressControl } from '../actions/userActions';
 import { buildAttendanceDay } from '../builders';
-import { getDayCell, openDay, readAttendance, renderCalendar } from '../calendarActions';
-import { fillField, pressButton, pressControl } from '../userActions';
+import { listStoredRecords } from '../queries/listStoredRecords';
 
 async function openFirstDay(storedDay) {
   const services = await renderCalendar({
@@ -19,7 +20,7 @@ test('saves the status, overtime and trimmed note', async () => {
   await fillField('Note', ' Dentist ');
   await pressButton('Save');
 
-  expect(await readAttendance(services)).toMatchObject([
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([
     { date: '2026-09-01', status: 'half', otHours: 0.5, note: 'Dentist' },
   ]);
 });
@@ -61,7 +62,9 @@ test.each([
   await fillField('Overtime hours', text);
   await pressButton('Save');
 
-  expect(await readAttendance(services)).toMatchObject([{ otHours: expectedHours }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([
+    { otHours: expectedHours },
+  ]);
 });
 
 test.each([
@@ -113,7 +116,9 @@ test('stores an untouched leave type as null', async () => {
   await pressControl('radio', 'Leave');
   await pressButton('Save');
 
-  expect(await readAttendance(services)).toMatchObject([{ status: 'leave', leaveType: null }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([
+    { status: 'leave', leaveType: null },
+  ]);
 });
 
 test('marks a paid holiday', async () => {
@@ -140,7 +145,7 @@ test('restores a cleared day on Undo', async () => {
 
   await pressButton('Undo');
 
-  expect(await readAttendance(services)).toEqual([storedDay]);
+  expect(await listStoredRecords(services, 'attendance')).toEqual([storedDay]);
 });
 
 test('asks before it discards a typed note', async () => {
@@ -161,5 +166,5 @@ test('keeps the input and the stored day when the write fails', async () => {
 
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Stock count');
-  expect(await readAttendance(services)).toMatchObject([{ note: 'Audit' }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([{ note: 'Audit' }]);
 });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { FOOD, openExpenses, TRAVEL } from '../actions/expenseActions';
+import { fillField, openTab, pressButton, pressControl } from '../actions/userActions';
 import { buildExpense } from '../builders';
-import { FOOD, openExpenses, TRAVEL } from '../openExpenses';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { launchApp, renderApp } from '../renderApp';
-import { fillField, openTab, pressButton, pressControl } from '../userActions';
 
 async function openCategories(records) {
   const services = await openExpenses(records);
@@ -28,13 +29,11 @@ async function removeCategory(name) {
   await pressButton('Remove');
 }
 
-function listStoredCategories({ repository }) {
-  return repository.read((tables) => tables.categories.listAll());
-}
-
 describe('starter categories', () => {
   test('creates eight on first run', async () => {
-    const categories = await listStoredCategories(await skipSetup());
+    const services = await skipSetup();
+
+    const categories = await listStoredRecords(services, 'categories');
 
     expect(categories.map(({ name }) => name).join(', ')).toBe(
       'Food, Travel, Rent, Bills, Shopping, Health, Family, Other',
@@ -50,7 +49,7 @@ describe('starter categories', () => {
     screen.unmount();
     await launchApp(services);
 
-    expect(await listStoredCategories(services)).toHaveLength(7);
+    expect(await listStoredRecords(services, 'categories')).toHaveLength(7);
   });
 });
 
@@ -60,7 +59,7 @@ describe('editing', () => {
 
     await addCategory(' Pets ');
 
-    expect(await listStoredCategories(services)).toEqual([
+    expect(await listStoredRecords(services, 'categories')).toEqual([
       FOOD,
       { id: 2, name: 'Pets', color: '#0D9488', icon: 'other', archived: false },
     ]);
@@ -75,7 +74,7 @@ describe('editing', () => {
     await pressControl('radio', 'Cup');
     await pressButton('Save');
 
-    expect(await listStoredCategories(services)).toEqual([
+    expect(await listStoredRecords(services, 'categories')).toEqual([
       { id: 1, name: 'Tea', color: '#92400E', icon: 'coffee', archived: false },
     ]);
   });
@@ -128,7 +127,7 @@ describe('removing', () => {
 
     await removeCategory('Travel');
 
-    expect(await listStoredCategories(services)).toEqual([FOOD]);
+    expect(await listStoredRecords(services, 'categories')).toEqual([FOOD]);
   });
 
   test('archives a category with expenses', async () => {
@@ -136,7 +135,10 @@ describe('removing', () => {
 
     await removeCategory('Food');
 
-    expect(await listStoredCategories(services)).toEqual([{ ...FOOD, archived: true }, TRAVEL]);
+    expect(await listStoredRecords(services, 'categories')).toEqual([
+      { ...FOOD, archived: true },
+      TRAVEL,
+    ]);
   });
 
   test('keeps an archived category in the list, the pie and the total', async () => {
@@ -156,7 +158,7 @@ describe('removing', () => {
 
     await pressButton('Undo');
 
-    expect(await listStoredCategories(services)).toEqual([FOOD, TRAVEL]);
+    expect(await listStoredRecords(services, 'categories')).toEqual([FOOD, TRAVEL]);
   });
 
   test('restores an archived category', async () => {
@@ -164,7 +166,7 @@ describe('removing', () => {
 
     await pressButton('Restore Food');
 
-    expect(await listStoredCategories(services)).toEqual([FOOD]);
+    expect(await listStoredRecords(services, 'categories')).toEqual([FOOD]);
   });
 
   test('says what to do when the last category is removed', async () => {

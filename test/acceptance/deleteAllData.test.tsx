@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { confirmDeletion, openDeletionSheet } from '../backup/backupActions';
-import { buildFullRecords } from '../backup/buildFullRecords';
+import { confirmDeletion, openDeletionSheet } from '../actions/backupActions';
+import { fillField, pressButton } from '../actions/userActions';
+import { buildFullRecords } from '../fixtures/buildFullRecords';
 import { renderApp } from '../renderApp';
-import { fillField, pressButton } from '../userActions';
 
 async function renderDeletionSheet(options) {
   const services = await renderApp({ records: buildFullRecords(), ...options });

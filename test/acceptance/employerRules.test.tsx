@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { renderSalarySettings } from '../actions/salarySettingsActions';
+import { fillField, openTab, pressButton, pressControl } from '../actions/userActions';
 import { buildAttendance, buildAttendanceDay, buildRevision } from '../builders';
-import { readRevisions, renderSalarySettings } from '../salarySettingsActions';
-import { fillField, pressButton, pressControl } from '../userActions';
+import { listStoredRecords } from '../queries/listStoredRecords';
 
 /** The basic pay is ₹26,000 for 26 working days. */
 async function renderEmployerRules(terms, attendance = []) {
@@ -69,7 +70,7 @@ describe('alternate offs', () => {
     await pressControl('switch', /^Alternate offs/);
     await pressButton('Save');
 
-    expect(await readRevisions(services)).toMatchObject([
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
       { profile: { alternateOffDayRule: null } },
     ]);
   });
@@ -100,7 +101,7 @@ describe('alternate offs', () => {
       await pressControl('checkbox', 'Saturday');
       await pressButton('Save');
 
-      expect(await readRevisions(services)).toMatchObject([
+      expect(await listStoredRecords(services, 'revisions')).toMatchObject([
         { profile: { weeklyOffs: [0, 6], alternateOffDayRule: null } },
       ]);
     });
@@ -142,7 +143,7 @@ describe('the joining date', () => {
 
     await pressButton('Joining date, Not set');
     await saveAndReturnToSalary();
-    await pressControl('tab', 'Home');
+    await openTab('Home');
 
     expect(screen.getByText('2 days aren’t marked')).toBeVisible();
   });
@@ -153,7 +154,9 @@ describe('the joining date', () => {
     await pressButton('Remove joining date');
     await pressButton('Save');
 
-    expect(await readRevisions(services)).toMatchObject([{ profile: { joinDate: null } }]);
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
+      { profile: { joinDate: null } },
+    ]);
   });
 });
 
@@ -190,7 +193,7 @@ test('keeps a saved rule when Salary settings then saves its own change', async 
 
   await pressButton('Save');
 
-  expect(await readRevisions(services)).toMatchObject([
+  expect(await listStoredRecords(services, 'revisions')).toMatchObject([
     { profile: { basicMonthly: 26_000_00, dayRateBasis: 'workingDays' } },
     { profile: { basicMonthly: 30_000_00, dayRateBasis: 'fixed30' } },
   ]);

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { FOOD, openExpenses, TRAVEL } from '../actions/expenseActions';
+import { fillField, flushAsyncWork, pressButton, pressControl } from '../actions/userActions';
 import { buildExpense } from '../builders';
-import { FOOD, openExpenses, TRAVEL } from '../openExpenses';
 import { renderApp } from '../renderApp';
-import { fillField, flushAsyncWork, pressButton, pressControl } from '../userActions';
 
 const expenses = [
   buildExpense({ id: 1, date: '2026-08-31', amount: 999_00 }),

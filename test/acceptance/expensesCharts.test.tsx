@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { openExpenses } from '../actions/expenseActions';
+import { pressButton, pressControl } from '../actions/userActions';
 import {
   buildAttendance,
   buildCategory,
@@ -6,8 +8,6 @@ import {
   buildIncomeEntry,
   buildRevision,
 } from '../builders';
-import { openExpenses } from '../openExpenses';
-import { pressButton, pressControl } from '../userActions';
 
 function listLabels(role, name) {
   return screen.getAllByRole(role, { name }).map((control) => control.props.accessibilityLabel);

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FOOD, openExpenses, TRAVEL } from '../actions/expenseActions';
+import { fillField, flushAsyncWork, pressButton, pressControl } from '../actions/userActions';
 import { buildExpense } from '../builders';
-import { FOOD, openExpenses, TRAVEL } from '../openExpenses';
-import { fillField, flushAsyncWork, pressButton, pressControl } from '../userActions';
+import { listStoredRecords } from '../queries/listStoredRecords';
 
 const lunch = buildExpense({ amount: 1_340_50, note: 'Lunch' });
 
@@ -24,10 +25,6 @@ async function doubleTapButton(name) {
   await flushAsyncWork();
 }
 
-function listStoredExpenses({ repository }) {
-  return repository.read((tables) => tables.expenses.listAll());
-}
-
 describe('adding', () => {
   test('focuses the amount', async () => {
     await openNewExpense();
@@ -43,7 +40,7 @@ describe('adding', () => {
     await fillField('Amount', '340');
     await pressButton('Save expense');
 
-    const [, expense] = await listStoredExpenses(services);
+    const [, expense] = await listStoredRecords(services, 'expenses');
     expect(expense).toMatchObject({
       amount: 340_00,
       categoryId: 2,
@@ -73,7 +70,7 @@ describe('adding', () => {
 
     await doubleTapButton('Save expense');
 
-    expect(await listStoredExpenses(services)).toHaveLength(1);
+    expect(await listStoredRecords(services, 'expenses')).toHaveLength(1);
   });
 
   test('follows an expense that is dated in another month', async () => {
@@ -140,7 +137,7 @@ describe('editing', () => {
     await fillField('Amount', '90');
     await pressButton('Save expense');
 
-    expect(await listStoredExpenses(services)).toEqual([{ ...lunch, amount: 90_00 }]);
+    expect(await listStoredRecords(services, 'expenses')).toEqual([{ ...lunch, amount: 90_00 }]);
   });
 
   test('deletes the expense', async () => {
@@ -148,7 +145,7 @@ describe('editing', () => {
 
     await pressButton('Delete expense');
 
-    expect(await listStoredExpenses(services)).toEqual([]);
+    expect(await listStoredRecords(services, 'expenses')).toEqual([]);
   });
 
   test('goes back one screen on a double tap on Delete', async () => {
@@ -165,7 +162,7 @@ describe('editing', () => {
 
     await pressButton('Undo');
 
-    expect(await listStoredExpenses(services)).toEqual([lunch]);
+    expect(await listStoredRecords(services, 'expenses')).toEqual([lunch]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { fillField, openTab, pressButton, pressControl } from '../actions/userActions';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { launchApp, renderApp } from '../renderApp';
-import { readRevisions } from '../salarySettingsActions';
-import { fillField, openTab, pressButton, pressControl } from '../userActions';
 
 async function renderSetup() {
   const services = await renderApp();
@@ -46,7 +46,7 @@ describe('Setup', () => {
 
     await pressButton('Save and start');
 
-    expect(await readRevisions(services)).toMatchObject([
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
       {
         effectiveFrom: '2026-09-01',
         profile: {
@@ -76,7 +76,7 @@ describe('Setup', () => {
 
     await pressButton('Save and start');
 
-    expect(await readRevisions(services)).toMatchObject([
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
       { profile: { mode: 'daily', dailyRate: 800_00, paidLeave: false } },
     ]);
   });

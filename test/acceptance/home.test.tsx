@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
+import { fillField, openTab, pressButton, pressControl } from '../actions/userActions';
 import {
   buildAdjustment,
   buildAttendance,
@@ -7,9 +8,8 @@ import {
   buildExpense,
   buildRevision,
 } from '../builders';
-import { readAttendance } from '../calendarActions';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { renderApp } from '../renderApp';
-import { fillField, openTab, pressButton, pressControl } from '../userActions';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 
@@ -156,7 +156,7 @@ describe('without a profile', () => {
 
     await pressControl('radio', 'Present');
 
-    expect(await readAttendance(services)).toMatchObject([
+    expect(await listStoredRecords(services, 'attendance')).toMatchObject([
       { date: '2026-09-21', status: 'present' },
     ]);
   });

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressControl } from '../actions/userActions';
 import { buildAttendanceDay, buildExpense, buildRevision } from '../builders';
-import { readAttendance } from '../calendarActions';
 import { createTestServices } from '../createTestServices';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { launchApp, renderApp } from '../renderApp';
-import { pressControl } from '../userActions';
 
 const revisions = [buildRevision()];
 
@@ -43,7 +43,7 @@ describe('after midnight', () => {
 
     await pressControl('radio', 'Present');
 
-    expect(await readAttendance(services)).toMatchObject([{ date: '2026-09-22' }]);
+    expect(await listStoredRecords(services, 'attendance')).toMatchObject([{ date: '2026-09-22' }]);
   });
 
   test('on the last day of a month, shows the next month', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { openExpenses } from '../actions/expenseActions';
+import { fillField, pressButton } from '../actions/userActions';
 import { buildExpense, buildIncomeEntry, buildRevision } from '../builders';
-import { openExpenses } from '../openExpenses';
-import { fillField, pressButton } from '../userActions';
+import { listStoredRecords } from '../queries/listStoredRecords';
 
 const logoDesign = buildIncomeEntry({ amount: 2_500_00, note: 'Logo design' });
 
@@ -15,10 +16,6 @@ async function openLogoDesignEntry() {
 async function saveAmount(text) {
   await fillField('Amount', text);
   await pressButton('Save');
-}
-
-function listStoredIncome({ repository }) {
-  return repository.read((tables) => tables.income.listAll());
 }
 
 test('adds income to a month with no expenses and no salary profile', async () => {
@@ -37,7 +34,7 @@ test('adds income to the month on screen', async () => {
   await pressButton('Add other income');
   await saveAmount('900');
 
-  expect(await listStoredIncome(services)).toEqual([
+  expect(await listStoredRecords(services, 'income')).toEqual([
     { id: 1, month: '2026-08', source: 'manual', amount: 900_00, note: null },
   ]);
 });
@@ -59,7 +56,9 @@ test('edits an entry', async () => {
 
   await saveAmount('3000');
 
-  expect(await listStoredIncome(services)).toEqual([{ ...logoDesign, amount: 3_000_00 }]);
+  expect(await listStoredRecords(services, 'income')).toEqual([
+    { ...logoDesign, amount: 3_000_00 },
+  ]);
 });
 
 test('deletes an entry', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { openTab, pressButton, pressControl } from '../actions/userActions';
 import { createFakeLayoutDirection } from '../fakes/createFakeLayoutDirection';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { launchApp, renderApp } from '../renderApp';
-import { openTab, pressButton, pressControl } from '../userActions';
 
 async function chooseLanguage(name) {
   const services = await renderApp({ records: {} });
@@ -67,13 +68,13 @@ test('switches to German without a restart', async () => {
 });
 
 test('names the starter categories in the language chosen at first run', async () => {
-  const { repository } = await renderApp();
+  const services = await renderApp();
   await pressButton('Language, English');
   await pressControl('radio', 'Deutsch');
   await pressButton('Weiter');
 
   await pressButton('Später');
 
-  const categories = await repository.read((tables) => tables.categories.listAll());
+  const categories = await listStoredRecords(services, 'categories');
   expect(categories.map(({ name }) => name)).toContain('Miete');
 });

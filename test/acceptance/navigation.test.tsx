@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { openTab } from '../actions/userActions';
 import { renderApp } from '../renderApp';
-import { openTab } from '../userActions';
 
 test.each(['Home', 'Calendar', 'Salary', 'Reports', 'Settings'])(
   'selects the %s tab',

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { fillField, openTab, pressButton } from '../actions/userActions';
 import { buildAttendance, buildPayslip, buildRevision } from '../builders';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { renderApp } from '../renderApp';
-import { fillField, openTab, pressButton } from '../userActions';
 
 /** September's estimate is 25,400: 24 days at 1,000, and 10 hours at 140. */
 async function openSeptemberSalary(storedFigures) {
@@ -114,14 +115,14 @@ describe('figures', () => {
   });
 
   test('stores the entered lines, and null for the others', async () => {
-    const { repository } = await openPayslipCheck();
+    const services = await openPayslipCheck();
     await pressButton('Add more lines');
     await fillField('Payable days', '23,5');
     await fillField('PF', '0');
 
     await saveFigure('Net pay', '₹ 24,900.50');
 
-    expect(await repository.read((tables) => tables.payslips.listAll())).toEqual([
+    expect(await listStoredRecords(services, 'payslips')).toEqual([
       buildPayslip({ net: 24_900_50, payableDayCount: 23.5, pf: 0 }),
     ]);
   });
@@ -167,11 +168,11 @@ describe('figures', () => {
   });
 
   test('removes a stored payslip', async () => {
-    const { repository } = await openPayslipCheck({ net: 24_840_00 });
+    const services = await openPayslipCheck({ net: 24_840_00 });
 
     await pressButton('Remove this payslip');
 
-    expect(await repository.read((tables) => tables.payslips.listAll())).toEqual([]);
+    expect(await listStoredRecords(services, 'payslips')).toEqual([]);
     expect(screen.getByText('Got your payslip?')).toBeVisible();
   });
 

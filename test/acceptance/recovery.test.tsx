@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createSqliteRepository } from '../../src/infrastructure/sqlite/createSqliteRepository';
+import { pressButton } from '../actions/userActions';
 import { buildExpense } from '../builders';
 import { createTestServices } from '../createTestServices';
 import { launchApp } from '../renderApp';
-import { pressButton } from '../userActions';
 
 /** `beforeOpen` runs on a populated database each time that the app tries to open it. */
 async function launchWithDatabase(beforeOpen) {

@@ -1,11 +1,11 @@
-import '../mockNotificationModules';
+import '../setup/mockNotificationModules';
 import { act, screen, within } from '@testing-library/react-native';
 import { createDeviceReminderScheduler } from '../../src/infrastructure/notifications/createDeviceReminderScheduler';
 import { registerReminderActions } from '../../src/infrastructure/notifications/registerReminderActions';
+import { flushAsyncWork, openTab, pressButton, pressControl } from '../actions/userActions';
 import { createTestServices } from '../createTestServices';
 import { fireReminder, notifyListeners, pressAction } from '../fakes/fakeNotificationSystem';
 import { launchApp } from '../renderApp';
-import { flushAsyncWork, openTab, pressButton, pressControl } from '../userActions';
 
 /** Starts as index.ts does, at 10:00, and sets a reminder for 10:01 through the screen. */
 async function setReminderOneMinuteAhead() {

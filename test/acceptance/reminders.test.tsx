@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { returnToForeground } from '../actions/returnToForeground';
+import { openTab, pressButton, pressControl } from '../actions/userActions';
 import { buildRevision } from '../builders';
 import { createFakeReminderScheduler } from '../fakes/createFakeReminderScheduler';
 import { renderApp } from '../renderApp';
-import { returnToForeground } from '../returnToForeground';
-import { openTab, pressButton, pressControl } from '../userActions';
 
 // The clock stands at 10:00 on Wednesday 30 September 2026.
 const REMINDER = { enabled: true, time: '19:00', weekdays: [1, 2, 3, 4, 5] };

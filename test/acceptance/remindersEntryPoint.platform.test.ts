@@ -1,8 +1,9 @@
-import '../mockNotificationModules';
+import '../setup/mockNotificationModules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDeviceServices } from '../../src/infrastructure/createDeviceServices';
 import { createTestServices } from '../createTestServices';
 import { pressAction } from '../fakes/fakeNotificationSystem';
+import { listStoredRecords } from '../queries/listStoredRecords';
 
 jest.mock('../../src/infrastructure/createDeviceServices', () => ({
   createDeviceServices: jest.fn(),
@@ -25,7 +26,7 @@ test('the entry module alone writes and reports an answer, without mounting the 
   await pressAction({ date: services.clock.now.getTime(), request }, 'half');
   await services.telemetry.waitForWrites();
 
-  const attendance = await services.repository.read((tables) => tables.attendance.listAll());
+  const attendance = await listStoredRecords(services, 'attendance');
   expect(attendance).toMatchObject([{ date: '2026-09-30', status: 'half' }]);
   expect(await AsyncStorage.getItem('telemetryQueue')).toBe('[{"name":"reminder_answered"}]');
 });

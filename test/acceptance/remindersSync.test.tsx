@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { serializeBackup } from '../../src/domain/backup/serializeBackup';
+import { openBackupScreen, pickBackupFile } from '../actions/backupActions';
+import { returnToForeground } from '../actions/returnToForeground';
+import { openTab, pressButton, pressControl } from '../actions/userActions';
 import { buildAppRecords } from '../builders';
 import { createFakeReminderScheduler } from '../fakes/createFakeReminderScheduler';
 import { renderApp } from '../renderApp';
-import { returnToForeground } from '../returnToForeground';
-import { openTab, pressButton, pressControl } from '../userActions';
 
 const REMINDER = { enabled: true, time: '19:00', weekdays: [1, 2, 3, 4, 5] };
 
@@ -13,12 +14,10 @@ async function renderWithScheduleSpy() {
   return { ...services, schedule: jest.spyOn(services.reminderScheduler, 'schedule') };
 }
 
-async function restoreReminder({ fileService, clock }) {
-  const json = serializeBackup(buildAppRecords({ reminder: REMINDER }), clock.now);
-  fileService.pickedBytes = new TextEncoder().encode(json);
-  await openTab('Settings');
-  await pressButton(/^Backup & Restore/);
-  await pressButton(/^Restore a backup/);
+async function restoreReminder(services) {
+  const json = serializeBackup(buildAppRecords({ reminder: REMINDER }), services.clock.now);
+  await openBackupScreen();
+  await pickBackupFile(services, JSON.parse(json));
   await pressButton('Replace all data');
 }
 

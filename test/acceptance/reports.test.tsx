@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { fillField, openTab, pressButton, pressControl } from '../actions/userActions';
 import {
   buildAttendance,
   buildAttendanceDay,
@@ -6,9 +7,8 @@ import {
   buildPayComponent,
   buildRevision,
 } from '../builders';
-import { readHtmlText } from '../readHtmlText';
+import { readHtmlText } from '../queries/readHtmlText';
 import { renderApp } from '../renderApp';
-import { fillField, openTab, pressButton, pressControl } from '../userActions';
 
 const records = {
   revisions: [

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { renderSalarySettings } from '../actions/salarySettingsActions';
+import { fillField, openTab, pressButton, pressControl } from '../actions/userActions';
 import { buildAttendance, buildPayComponent, buildRevision } from '../builders';
+import { listStoredRecords } from '../queries/listStoredRecords';
 import { renderApp } from '../renderApp';
-import { readRevisions, renderSalarySettings } from '../salarySettingsActions';
-import { fillField, openTab, pressButton, pressControl } from '../userActions';
 
 const april = buildRevision({
   effectiveFrom: '2026-04-01',
@@ -59,7 +60,10 @@ describe('a raise', () => {
     await pressControl('radio', /^From October 2026/);
     await pressButton('Save');
 
-    expect(await readRevisions(services)).toMatchObject([april, { effectiveFrom: '2026-10-01' }]);
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
+      april,
+      { effectiveFrom: '2026-10-01' },
+    ]);
   });
 
   test('can be backdated', async () => {
@@ -69,7 +73,10 @@ describe('a raise', () => {
     await pressControl('radio', 'July 2026');
     await pressButton('Save');
 
-    expect(await readRevisions(services)).toMatchObject([april, { effectiveFrom: '2026-07-01' }]);
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
+      april,
+      { effectiveFrom: '2026-07-01' },
+    ]);
   });
 
   test('can be saved as a correction', async () => {
@@ -78,7 +85,7 @@ describe('a raise', () => {
     await pressControl('radio', 'I’m correcting a mistake, This recalculates every month.');
     await pressButton('Save');
 
-    expect(await readRevisions(services)).toMatchObject([
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
       { effectiveFrom: '2026-04-01', profile: { basicMonthly: 30_000_00 } },
     ]);
   });
@@ -89,7 +96,7 @@ describe('a raise', () => {
     await pressButton('Cancel');
 
     expect(screen.getByLabelText('Basic pay')).toHaveDisplayValue('30000');
-    expect(await readRevisions(services)).toEqual([april]);
+    expect(await listStoredRecords(services, 'revisions')).toEqual([april]);
   });
 
   test('keeps the stored revisions when the write fails', async () => {
@@ -99,7 +106,7 @@ describe('a raise', () => {
     await pressButton('Save');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
-    expect(await readRevisions(services)).toEqual([april]);
+    expect(await listStoredRecords(services, 'revisions')).toEqual([april]);
   });
 
   test('mentions a later revision', async () => {
@@ -229,7 +236,7 @@ describe('Pay history', () => {
 
     await pressButton('Undo');
 
-    expect(await readRevisions(services)).toEqual(revisions);
+    expect(await listStoredRecords(services, 'revisions')).toEqual(revisions);
   });
 
   test('leads to Set up salary after the only revision is deleted', async () => {

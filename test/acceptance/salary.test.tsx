@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openTab, pressButton } from '../actions/userActions';
 import {
   buildAdjustment,
   buildAttendance,
@@ -7,7 +8,6 @@ import {
   buildRevision,
 } from '../builders';
 import { renderApp } from '../renderApp';
-import { openTab, pressButton } from '../userActions';
 
 const BANNER_LABEL = /^Estimate, based on what you entered/;
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { renderSalarySettings } from '../actions/salarySettingsActions';
+import { fillField, pressButton, pressControl } from '../actions/userActions';
 import { buildAttendance, buildPayComponent, buildRevision } from '../builders';
-import { readRevisions, renderSalarySettings } from '../salarySettingsActions';
-import { fillField, pressButton, pressControl } from '../userActions';
+import { listStoredRecords } from '../queries/listStoredRecords';
 
 /** The basic pay is ₹26,000 for 26 working days. */
 function renderWithTerms(terms, dayCounts = { present: 26 }) {
@@ -56,7 +57,7 @@ describe('the profile', () => {
     await fillField('Daily rate', '800');
     await pressButton('Save');
 
-    expect(await readRevisions(services)).toMatchObject([
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
       { profile: { mode: 'daily', basicMonthly: 26_000_00 } },
     ]);
   });
@@ -152,7 +153,7 @@ describe('PF and ESIC', () => {
     await pressControl('switch', 'PF, Provident Fund');
     await pressButton('Save');
 
-    expect(await readRevisions(services)).toMatchObject([
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([
       { profile: { pfEnabled: false, pfPercent: 10, pfWageCeiling: 15_000_00 } },
     ]);
   });
@@ -225,7 +226,7 @@ describe('a pay component', () => {
     await pressButton('Delete');
     await pressButton('Save');
 
-    expect(await readRevisions(services)).toMatchObject([{ components: [] }]);
+    expect(await listStoredRecords(services, 'revisions')).toMatchObject([{ components: [] }]);
   });
 
   test('returns on Undo after a deletion', async () => {

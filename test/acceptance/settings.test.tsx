@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { fillField, openTab, pressButton, pressControl } from '../actions/userActions';
 import { launchApp, renderApp } from '../renderApp';
-import { fillField, openTab, pressButton, pressControl } from '../userActions';
 
 async function openSettingsRow(name) {
   const services = await renderApp({ records: {} });

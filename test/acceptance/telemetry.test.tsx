@@ -4,8 +4,9 @@ import { useGreeting } from '../../src/pages/home/useGreeting';
 import { MainTabs } from '../../src/routes/MainTabs';
 import { RootStack } from '../../src/routes/RootStack';
 import { SCREEN_NAMES } from '../../src/services/Telemetry';
+import { confirmDeletion } from '../actions/backupActions';
+import { openTab, pressButton, pressControl } from '../actions/userActions';
 import { renderApp } from '../renderApp';
-import { fillField, openTab, pressButton, pressControl } from '../userActions';
 
 jest.mock('expo-splash-screen');
 // Home calls this hook while rendering, so a test can make it throw.
@@ -70,8 +71,7 @@ describe('the analytics switch', () => {
     await pressAnalyticsSwitch();
 
     await pressButton('Delete All Data');
-    await fillField(/DELETE/, 'DELETE');
-    await pressButton('Delete everything');
+    await confirmDeletion();
 
     expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
     expect(telemetry.isEnabled).toBe(false);

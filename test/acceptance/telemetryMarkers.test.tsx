@@ -12,11 +12,11 @@ import { addRevision, deleteRevision } from '../../src/redux/thunks/revisionThun
 import { updateSettings } from '../../src/redux/thunks/settingsThunks';
 import { finishSetup } from '../../src/redux/thunks/setupThunks';
 import { TELEMETRY_ACTIONS } from '../../src/services/Telemetry';
+import { openTab, pressButton, pressControl } from '../actions/userActions';
 import * as builders from '../builders';
 import { createTestStore } from '../createTestStore';
 import { createTestTelemetry } from '../createTestTelemetry';
 import { launchApp, renderApp } from '../renderApp';
-import { openTab, pressButton, pressControl } from '../userActions';
 
 /** Matches each value below, also when it is formatted or is a timestamp. */
 const MARKER_PATTERN = /MARKER|ZQX|76,?54,?321|2026-|September|\b17\d{8}|\b06:47/;

@@ -17,14 +17,14 @@ function createInitialState() {
 }
 
 /** The state behind expo-notifications and expo-task-manager, modelled on their native source. */
-export const system = createInitialState();
+export const notificationSystem = createInitialState();
 
 beforeEach(() => {
-  Object.assign(system, createInitialState());
+  Object.assign(notificationSystem, createInitialState());
 });
 
 export const mockTaskManager = {
-  defineTask: (name, executor) => system.definedTasks.set(name, executor),
+  defineTask: (name, executor) => notificationSystem.definedTasks.set(name, executor),
 };
 
 export const mockNotifications = {
@@ -33,26 +33,28 @@ export const mockNotifications = {
   AndroidImportance: { NONE: 2, HIGH: 6 },
   PermissionStatus: { GRANTED: 'granted' },
   SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
-  getPermissionsAsync: async () => system.permissions,
+  getPermissionsAsync: async () => notificationSystem.permissions,
   async requestPermissionsAsync() {
-    system.channelCountAtPrompt = system.channels.size;
-    return system.permissions;
+    notificationSystem.channelCountAtPrompt = notificationSystem.channels.size;
+    return notificationSystem.permissions;
   },
-  setNotificationChannelAsync: async (id, channel) => system.channels.set(id, channel),
-  getNotificationChannelAsync: async (id) => system.channels.get(id) ?? null,
-  setNotificationCategoryAsync: async (id, actions) => system.categories.set(id, actions),
+  setNotificationChannelAsync: async (id, channel) => notificationSystem.channels.set(id, channel),
+  getNotificationChannelAsync: async (id) => notificationSystem.channels.get(id) ?? null,
+  setNotificationCategoryAsync: async (id, actions) =>
+    notificationSystem.categories.set(id, actions),
   scheduleNotificationAsync: async (request) =>
-    system.scheduledRequests.set(request.identifier, request),
-  getAllScheduledNotificationsAsync: async () => [...system.scheduledRequests.values()],
-  cancelScheduledNotificationAsync: async (id) => system.scheduledRequests.delete(id),
-  cancelAllScheduledNotificationsAsync: async () => system.scheduledRequests.clear(),
-  dismissNotificationAsync: async (id) => system.presentedNotifications.delete(id),
-  dismissAllNotificationsAsync: async () => system.presentedNotifications.clear(),
-  setNotificationHandler: (handler) => (system.foregroundHandler = handler),
-  registerTaskAsync: async (name) => (system.registeredTaskName = name),
-  addNotificationResponseReceivedListener: (listener) => system.responseListeners.push(listener),
-  getLastNotificationResponse: () => system.lastResponse,
-  clearLastNotificationResponse: () => (system.lastResponse = null),
+    notificationSystem.scheduledRequests.set(request.identifier, request),
+  getAllScheduledNotificationsAsync: async () => [...notificationSystem.scheduledRequests.values()],
+  cancelScheduledNotificationAsync: async (id) => notificationSystem.scheduledRequests.delete(id),
+  cancelAllScheduledNotificationsAsync: async () => notificationSystem.scheduledRequests.clear(),
+  dismissNotificationAsync: async (id) => notificationSystem.presentedNotifications.delete(id),
+  dismissAllNotificationsAsync: async () => notificationSystem.presentedNotifications.clear(),
+  setNotificationHandler: (handler) => (notificationSystem.foregroundHandler = handler),
+  registerTaskAsync: async (name) => (notificationSystem.registeredTaskName = name),
+  addNotificationResponseReceivedListener: (listener) =>
+    notificationSystem.responseListeners.push(listener),
+  getLastNotificationResponse: () => notificationSystem.lastResponse,
+  clearLastNotificationResponse: () => (notificationSystem.lastResponse = null),
 };
 
 /** As NotificationSerializer.java and NotificationRecords.swift serialize a notification. */
@@ -83,7 +85,7 @@ function serializeNotification({ identifier, content, trigger }, deliveredAt) {
 /** Presents the request that is due at the local time `dueTime`, `delayMs` later. */
 export function fireReminder(dueTime, delayMs = 250) {
   const dueAt = new Date(dueTime);
-  const request = [...system.scheduledRequests.values()].find(
+  const request = [...notificationSystem.scheduledRequests.values()].find(
     ({ trigger }) =>
       trigger.weekday === dueAt.getDay() + 1 &&
       trigger.hour === dueAt.getHours() &&
@@ -92,7 +94,7 @@ export function fireReminder(dueTime, delayMs = 250) {
   if (!request) throw new Error(`No request is scheduled for dueTime ${dueTime}`);
 
   const notification = serializeNotification(request, new Date(dueAt.getTime() + delayMs));
-  system.presentedNotifications.set(request.identifier, notification);
+  notificationSystem.presentedNotifications.set(request.identifier, notification);
   return notification;
 }
 
@@ -101,15 +103,19 @@ export function waitForHandler() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-export function runBackgroundTask(response) {
-  const taskName = system.registeredTaskName;
+function runBackgroundTask(response) {
+  const taskName = notificationSystem.registeredTaskName;
   const executionInfo = { eventId: '1', taskName };
-  return system.definedTasks.get(taskName)({ data: response, error: null, executionInfo });
+  return notificationSystem.definedTasks.get(taskName)({
+    data: response,
+    error: null,
+    executionInfo,
+  });
 }
 
 export function notifyListeners(response) {
-  system.lastResponse = response;
-  for (const listener of system.responseListeners) listener(response);
+  notificationSystem.lastResponse = response;
+  for (const listener of notificationSystem.responseListeners) listener(response);
   return waitForHandler();
 }
 

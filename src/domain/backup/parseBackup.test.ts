@@ -1,8 +1,8 @@
-import { buildFullRecords } from '../../../test/backup/buildFullRecords';
-import { encodeJson } from '../../../test/backup/encodeJson';
 import { buildSalaryInput } from '../../../test/builders';
+import { encodeJson } from '../../../test/encodeJson';
 import backupV1 from '../../../test/fixtures/backup-v1.json';
 import backupV2 from '../../../test/fixtures/backup-v2.json';
+import { buildFullRecords } from '../../../test/fixtures/buildFullRecords';
 import { calculateSalary } from '../salary/calculateSalary';
 import { parseBackup } from './parseBackup';
 

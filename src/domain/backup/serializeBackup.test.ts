@@ -1,6 +1,6 @@
-import { buildFullRecords } from '../../../test/backup/buildFullRecords';
 import { buildAppRecords } from '../../../test/builders';
 import backupV2 from '../../../test/fixtures/backup-v2.json';
+import { buildFullRecords } from '../../../test/fixtures/buildFullRecords';
 import { serializeBackup } from './serializeBackup';
 
 const EXPORTED_AT = new Date('2026-09-30T08:00:00Z');

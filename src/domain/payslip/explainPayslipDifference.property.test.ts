@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { buildPayslip } from '../../../test/builders';
-import { calculateWithCause } from '../../../test/payslip/calculateWithCause';
 import {
   CAUSE_PARAMETERS,
   causeArbitrary,
   monthArbitrary,
-} from '../../../test/payslip/payslipArbitraries';
+} from '../../../test/arbitraries/payslipArbitraries';
+import { buildPayslip } from '../../../test/builders';
+import { calculateWithCause } from '../../../test/calculateWithCause';
 import { calculateSalary } from '../salary/calculateSalary';
 import { explainPayslipDifference } from './explainPayslipDifference';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { salaryInputArbitrary } from '../../../test/arbitraries/salaryInputArbitrary';
 import { buildAttendanceDay } from '../../../test/builders';
-import { salaryInputArbitrary } from '../../../test/salaryInputArbitrary';
 import { classifyDays } from '../attendance/classifyDays';
 import { getPayPeriod } from '../dates/payPeriods';
 import { calculateSalary } from './calculateSalary';

@@ -1,8 +1,8 @@
-import '../../../test/mockNotificationModules';
+import '../../../test/setup/mockNotificationModules';
 import { AndroidImportance } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { createTestLocalization } from '../../../test/createTestLocalization';
-import { fireReminder, system } from '../../../test/fakes/fakeNotificationSystem';
+import { fireReminder, notificationSystem } from '../../../test/fakes/fakeNotificationSystem';
 import { buildReminderContent } from '../../i18n/buildReminderContent';
 import { createDeviceReminderScheduler } from './createDeviceReminderScheduler';
 
@@ -10,11 +10,11 @@ const CONTENT = buildReminderContent(createTestLocalization().t);
 const REMINDER = { enabled: true, time: '08:05', weekdays: [0, 6] };
 
 function listTriggers() {
-  return [...system.scheduledRequests.values()].map(({ trigger }) => trigger);
+  return [...notificationSystem.scheduledRequests.values()].map(({ trigger }) => trigger);
 }
 
 function listActions(notification) {
-  return system.categories.get(notification.request.content.categoryIdentifier);
+  return notificationSystem.categories.get(notification.request.content.categoryIdentifier);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -62,7 +62,7 @@ test('dismisses a presented reminder in cancelAll', async () => {
 
   await scheduler.cancelAll();
 
-  expect(system.presentedNotifications.size).toBe(0);
+  expect(notificationSystem.presentedNotifications.size).toBe(0);
 });
 
 test('has three buttons, which open the app only on iOS', async () => {
@@ -95,7 +95,7 @@ test.each([
 ])(
   'hasPermission is $expected for status $status and granted $granted',
   async ({ expected, ...permissions }) => {
-    system.permissions = permissions;
+    notificationSystem.permissions = permissions;
 
     expect(await createDeviceReminderScheduler().hasPermission()).toBe(expected);
   },
@@ -105,11 +105,11 @@ if (Platform.OS === 'android') {
   test('creates the channel before prompting', async () => {
     await createDeviceReminderScheduler().requestPermission(CONTENT);
 
-    expect(system.channelCountAtPrompt).toBe(1);
+    expect(notificationSystem.channelCountAtPrompt).toBe(1);
   });
 
   test('has no permission when the user has blocked the channel', async () => {
-    system.channels.set('reminders', { importance: AndroidImportance.NONE });
+    notificationSystem.channels.set('reminders', { importance: AndroidImportance.NONE });
 
     expect(await createDeviceReminderScheduler().hasPermission()).toBe(false);
   });
@@ -141,9 +141,9 @@ describe('rescheduling on a Saturday after 08:05', () => {
   async function isSaturdayRequestReplaced(now, reminder) {
     jest.useFakeTimers({ now: new Date(now) });
     await createDeviceReminderScheduler().schedule(REMINDER, CONTENT);
-    const firstRequest = system.scheduledRequests.get('attendance-reminder-6');
+    const firstRequest = notificationSystem.scheduledRequests.get('attendance-reminder-6');
     await createDeviceReminderScheduler().schedule(reminder, CONTENT);
-    return system.scheduledRequests.get('attendance-reminder-6') !== firstRequest;
+    return notificationSystem.scheduledRequests.get('attendance-reminder-6') !== firstRequest;
   }
 
   test('keeps the request only on Android, where its alarm can still be pending', async () => {

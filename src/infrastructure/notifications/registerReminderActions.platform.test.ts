@@ -1,4 +1,4 @@
-import '../../../test/mockNotificationModules';
+import '../../../test/setup/mockNotificationModules';
 import { DEFAULT_ACTION_IDENTIFIER } from 'expo-notifications';
 import { buildAttendanceDay } from '../../../test/builders';
 import { createTestLocalization } from '../../../test/createTestLocalization';
@@ -7,9 +7,10 @@ import {
   fireReminder,
   notifyListeners,
   pressAction,
-  system,
+  notificationSystem,
   waitForHandler,
 } from '../../../test/fakes/fakeNotificationSystem';
+import { listStoredRecords } from '../../../test/queries/listStoredRecords';
 import { buildReminderContent } from '../../i18n/buildReminderContent';
 import { createDeviceReminderScheduler } from './createDeviceReminderScheduler';
 import { registerReminderActions } from './registerReminderActions';
@@ -33,14 +34,10 @@ async function startEntryPoint({ attendance = [], flags } = {}) {
 }
 
 async function relaunchWithResponse(services, response) {
-  system.responseListeners = [];
-  system.lastResponse = response;
+  notificationSystem.responseListeners = [];
+  notificationSystem.lastResponse = response;
   registerReminderActions(services);
   await waitForHandler();
-}
-
-function listAttendance({ repository }) {
-  return repository.read((tables) => tables.attendance.listAll());
 }
 
 test.each(['present', 'absent', 'half'])('writes %s with source notification', async (status) => {
@@ -48,7 +45,9 @@ test.each(['present', 'absent', 'half'])('writes %s with source notification', a
 
   await pressAction(fireReminder(DUE_TIME), status);
 
-  expect(await listAttendance(services)).toMatchObject([{ status, source: 'notification' }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([
+    { status, source: 'notification' },
+  ]);
 });
 
 test('marks 31 January for a reminder fired at 23:59 and answered at 00:05', async () => {
@@ -58,7 +57,7 @@ test('marks 31 January for a reminder fired at 23:59 and answered at 00:05', asy
 
   await pressAction(notification, 'present');
 
-  expect(await listAttendance(services)).toMatchObject([{ date: '2027-01-31' }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([{ date: '2027-01-31' }]);
 });
 
 test('marks the scheduled day when delivery is delayed past midnight', async () => {
@@ -66,7 +65,7 @@ test('marks the scheduled day when delivery is delayed past midnight', async () 
 
   await pressAction(fireReminder('2027-01-31T23:59', 20 * 60_000), 'present');
 
-  expect(await listAttendance(services)).toMatchObject([{ date: '2027-01-31' }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([{ date: '2027-01-31' }]);
 });
 
 test('overwrites the status and keeps the overtime and note', async () => {
@@ -77,7 +76,7 @@ test('overwrites the status and keeps the overtime and note', async () => {
 
   await pressAction(fireReminder(DUE_TIME), 'half');
 
-  expect(await listAttendance(services)).toMatchObject([
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([
     { ...day, status: 'half', leaveType: null },
   ]);
 });
@@ -102,7 +101,7 @@ test('keeps a manual edit when the response is replayed at the next launch', asy
 
   await relaunchWithResponse(services, { actionIdentifier: 'half', notification });
 
-  expect(await listAttendance(services)).toEqual([editedDay]);
+  expect(await listStoredRecords(services, 'attendance')).toEqual([editedDay]);
 });
 
 test('writes a response that arrived before the listener was added', async () => {
@@ -111,7 +110,7 @@ test('writes a response that arrived before the listener was added', async () =>
 
   await relaunchWithResponse(services, { actionIdentifier: 'absent', notification });
 
-  expect(await listAttendance(services)).toMatchObject([{ status: 'absent' }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([{ status: 'absent' }]);
 });
 
 test('clears the last response after reading it', async () => {
@@ -119,7 +118,7 @@ test('clears the last response after reading it', async () => {
 
   await notifyListeners({ actionIdentifier: 'absent', notification: fireReminder(DUE_TIME) });
 
-  expect(system.lastResponse).toBeNull();
+  expect(notificationSystem.lastResponse).toBeNull();
 });
 
 test('writes the same action again a week later', async () => {
@@ -128,7 +127,7 @@ test('writes the same action again a week later', async () => {
 
   await pressAction(fireReminder('2027-01-31T23:59'), 'present');
 
-  expect(await listAttendance(services)).toMatchObject([
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([
     { date: '2027-01-24' },
     { date: '2027-01-31' },
   ]);
@@ -140,7 +139,7 @@ test('keeps the later of two buttons pressed on one notification', async () => {
 
   await Promise.all([pressAction(notification, 'absent'), pressAction(notification, 'present')]);
 
-  expect(await listAttendance(services)).toMatchObject([{ status: 'present' }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([{ status: 'present' }]);
 });
 
 test('marks nothing for a tap on the body', async () => {
@@ -149,7 +148,7 @@ test('marks nothing for a tap on the body', async () => {
 
   await notifyListeners({ actionIdentifier: DEFAULT_ACTION_IDENTIFIER, notification });
 
-  expect(await listAttendance(services)).toEqual([]);
+  expect(await listStoredRecords(services, 'attendance')).toEqual([]);
 });
 
 test.each([
@@ -163,7 +162,7 @@ test.each([
 
     await pressAction(fireReminder(DUE_TIME), 'present');
 
-    expect(await listAttendance(services)).toHaveLength(expectedCount);
+    expect(await listStoredRecords(services, 'attendance')).toHaveLength(expectedCount);
   },
 );
 
@@ -174,11 +173,11 @@ test('dismisses the notification only after the write', async () => {
 
   void pressAction(fireReminder(DUE_TIME), 'present');
   await waitForHandler();
-  const countBeforeWrite = system.presentedNotifications.size;
+  const countBeforeWrite = notificationSystem.presentedNotifications.size;
   releaseDatabase();
   await waitForHandler();
 
-  expect([countBeforeWrite, system.presentedNotifications.size]).toEqual([1, 0]);
+  expect([countBeforeWrite, notificationSystem.presentedNotifications.size]).toEqual([1, 0]);
 });
 
 test('keeps the notification when the write fails', async () => {
@@ -187,7 +186,7 @@ test('keeps the notification when the write fails', async () => {
 
   await pressAction(fireReminder(DUE_TIME), 'present');
 
-  expect(system.presentedNotifications.size).toBe(1);
+  expect(notificationSystem.presentedNotifications.size).toBe(1);
 });
 
 test.each([1, 2, 3, 4, 5])('accepts the same answer after statement %i failed', async (number) => {
@@ -199,13 +198,15 @@ test.each([1, 2, 3, 4, 5])('accepts the same answer after statement %i failed', 
   await pressAction(notification, 'present');
 
   expect(services.telemetry.errors).toHaveLength(1);
-  expect(await listAttendance(services)).toMatchObject([{ status: 'present' }]);
+  expect(await listStoredRecords(services, 'attendance')).toMatchObject([{ status: 'present' }]);
 });
 
 test('shows a reminder that fires while the app is open', async () => {
   await startEntryPoint();
 
-  const behavior = await system.foregroundHandler.handleNotification(fireReminder(DUE_TIME));
+  const behavior = await notificationSystem.foregroundHandler.handleNotification(
+    fireReminder(DUE_TIME),
+  );
 
   expect(behavior).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
 });

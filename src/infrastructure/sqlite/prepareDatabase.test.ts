@@ -1,6 +1,6 @@
-import { buildFullRecords } from '../../../test/backup/buildFullRecords';
 import { createTestServices } from '../../../test/createTestServices';
 import { MemoryDatabase } from '../../../test/fakes/MemoryDatabase';
+import { buildFullRecords } from '../../../test/fixtures/buildFullRecords';
 import { NewerDatabaseError } from '../../services/NewerDatabaseError';
 import { MIGRATIONS } from './migrations';
 import { prepareDatabase } from './prepareDatabase';

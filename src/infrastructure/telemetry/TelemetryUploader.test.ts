@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { createTestTelemetry } from '../../../test/createTestTelemetry';
-import { startLoopbackServer } from '../../../test/startLoopbackServer';
+import { startLoopbackServer } from '../../../test/fakes/startLoopbackServer';
 
 let server;
 

@@ -1,5 +1,6 @@
 import { buildAttendanceDay } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
+import { listStoredRecords } from '../../../test/queries/listStoredRecords';
 import { clearDays, markDays, restoreDays, saveDay } from './attendanceThunks';
 
 const TODAY = '2026-09-21';
@@ -13,7 +14,7 @@ const DETAILED_DAY = buildAttendanceDay({
 
 async function createAttendanceStore(attendance = []) {
   const { store, services } = await createTestStore({ today: TODAY, records: { attendance } });
-  const readDays = () => services.repository.read((tables) => tables.attendance.listAll());
+  const readDays = () => listStoredRecords(services, 'attendance');
   return { dispatch: store.dispatch, services, readDays };
 }
 

@@ -1,7 +1,7 @@
-import { buildFullRecords } from '../../../test/backup/buildFullRecords';
-import { readStoredState } from '../../../test/backup/readStoredState';
 import { buildAppRecords, buildAttendanceDay, buildExpense } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
+import { buildFullRecords } from '../../../test/fixtures/buildFullRecords';
+import { readStoredState } from '../../../test/queries/readStoredState';
 import { getReminderId } from '../../domain/reminders/reminderIds';
 import { handleReminderResponse } from '../../infrastructure/notifications/handleReminderResponse';
 import { deleteAllData } from './deleteAllData';

@@ -1,5 +1,5 @@
-import { buildFullRecords } from '../../../test/backup/buildFullRecords';
 import { createTestStore } from '../../../test/createTestStore';
+import { buildFullRecords } from '../../../test/fixtures/buildFullRecords';
 import { createBackup, dismissBackupPrompt, recordBackupSaved } from './backupThunks';
 import { deleteAllData } from './deleteAllData';
 import { restoreBackup } from './restoreThunks';

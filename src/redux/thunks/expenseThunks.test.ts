@@ -1,5 +1,6 @@
 import { buildExpense } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
+import { listStoredRecords } from '../../../test/queries/listStoredRecords';
 import { selectMonthExpenses } from '../selectors/expenseSelectors';
 import { selectToday } from '../selectors/payMonthSelectors';
 import { changeExpenseMonth, saveExpense } from './expenseThunks';
@@ -42,7 +43,7 @@ test('stamps a new expense with the time of the clock', async () => {
 
   await store.dispatch(saveExpense(newExpense));
 
-  const [expense] = await services.repository.read((tables) => tables.expenses.listAll());
+  const [expense] = await listStoredRecords(services, 'expenses');
   expect(expense.createdAt).toBe('2026-09-30T04:30:00.000Z');
 });
 
@@ -52,7 +53,7 @@ test('keeps the id and createdAt of an edited expense', async () => {
 
   await store.dispatch(saveExpense({ ...expense, amount: 5_00 }));
 
-  expect(await services.repository.read((tables) => tables.expenses.listAll())).toMatchObject([
+  expect(await listStoredRecords(services, 'expenses')).toMatchObject([
     { id: 7, amount: 5_00, createdAt: '2026-09-10T10:00:00.000Z' },
   ]);
 });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { appRecordsArbitrary } from '../../../test/backup/appRecordsArbitrary';
-import { buildFullRecords } from '../../../test/backup/buildFullRecords';
+import { appRecordsArbitrary } from '../../../test/arbitraries/appRecordsArbitrary';
 import { buildAppRecords, buildExpense } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
+import { buildFullRecords } from '../../../test/fixtures/buildFullRecords';
 import { readAllRecords } from '../queries/readAllRecords';
 import { selectRestoredAt } from '../selectors/backupSelectors';
 import { selectIsFirstRun, selectSettings } from '../selectors/configurationSelectors';

@@ -6,7 +6,7 @@ import {
   buildPayComponent,
   buildRevision,
 } from '../../../test/builders';
-import { readHtmlText } from '../../../test/readHtmlText';
+import { readHtmlText } from '../../../test/queries/readHtmlText';
 import { renderTestReport } from '../../../test/renderTestReport';
 import { listDates } from '../../domain/dates/isoMonths';
 import { LANGUAGES } from '../../models/Language';

@@ -1,5 +1,5 @@
 import { buildCategory, buildExpense } from '../../../test/builders';
-import { readHtmlText } from '../../../test/readHtmlText';
+import { readHtmlText } from '../../../test/queries/readHtmlText';
 import { renderTestReport } from '../../../test/renderTestReport';
 
 const records = {

@@ -5,7 +5,7 @@ import {
   buildPayComponent,
   buildRevision,
 } from '../../../test/builders';
-import { readHtmlText } from '../../../test/readHtmlText';
+import { readHtmlText } from '../../../test/queries/readHtmlText';
 import { renderTestReport } from '../../../test/renderTestReport';
 
 async function readSlip(records, options) {

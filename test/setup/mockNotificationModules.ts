@@ -1,4 +1,4 @@
-import { mockNotifications, mockTaskManager } from './fakes/fakeNotificationSystem';
+import { mockNotifications, mockTaskManager } from '../fakes/fakeNotificationSystem';
 
 jest.mock('expo-notifications', () => mockNotifications);
 jest.mock('expo-task-manager', () => mockTaskManager);

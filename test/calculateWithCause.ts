@@ -1,8 +1,8 @@
-import { classifyDays } from '../../src/domain/attendance/classifyDays';
-import { sumBy } from '../../src/domain/collections/sumBy';
-import { getPayPeriod } from '../../src/domain/dates/payPeriods';
-import { calculateSalary } from '../../src/domain/salary/calculateSalary';
-import { projectSalary } from '../../src/domain/salary/projectSalary';
+import { classifyDays } from '../src/domain/attendance/classifyDays';
+import { sumBy } from '../src/domain/collections/sumBy';
+import { getPayPeriod } from '../src/domain/dates/payPeriods';
+import { calculateSalary } from '../src/domain/salary/calculateSalary';
+import { projectSalary } from '../src/domain/salary/projectSalary';
 
 // This file shares no code with src/domain/payslip, so that it can check that code's results.
 

@@ -2,26 +2,16 @@ import fc from 'fast-check';
 import { APPEARANCES, DATE_FORMATS } from '../../src/models/AppSettings';
 import { ATTENDANCE_STATUSES, LEAVE_TYPES } from '../../src/models/AttendanceDay';
 import { CATEGORY_ICONS } from '../../src/models/Category';
-import { MAX_AMOUNT } from '../../src/models/fieldSchemas';
 import { LANGUAGES } from '../../src/models/Language';
-import {
-  DAY_RATE_BASES,
-  ESIC_ELIGIBILITY_BASES,
-  OFF_DAY_WORK_POLICIES,
-  PAYROLL_MODES,
-} from '../../src/models/SalaryProfile';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+import { createProfileArbitrary } from './createProfileArbitrary';
+import { amount, payItemKind, percent, WEEKDAYS } from './fieldArbitraries';
 
 const id = fc.nat();
-const amount = fc.nat(MAX_AMOUNT);
-const percent = fc.nat(100_00).map((hundredths) => hundredths / 100);
 const timestamp = fc
   .date({ min: new Date('1990-01-01'), max: new Date('2090-01-01'), noInvalidDate: true })
   .map((instant) => instant.toISOString());
 const date = timestamp.map((text) => text.slice(0, 10));
 const month = timestamp.map((text) => text.slice(0, 7));
-const payItemKind = fc.constantFrom('allowance', 'deduction');
 const text = fc.oneof(
   fc.string({ unit: 'grapheme-composite', maxLength: 15 }),
   fc.string({ unit: fc.constantFrom('"', "'", '\\', '\n', '\t', ' ', ';', '?', '<', '😀') }),
@@ -54,32 +44,7 @@ const revision = fc.record({
   components: fc
     .uniqueArray(component, { selector: (record) => record.id })
     .map((records) => records.map((record, sort) => ({ ...record, sort }))),
-  profile: fc.record({
-    mode: fc.constantFrom(...PAYROLL_MODES),
-    basicMonthly: amount,
-    dailyRate: amount,
-    otRatePerHour: amount,
-    weeklyOffs: fc.subarray(WEEKDAYS, { maxLength: 6 }),
-    paidLeave: fc.boolean(),
-    pfEnabled: fc.boolean(),
-    pfPercent: percent,
-    pfWageCeiling: fc.option(amount),
-    esicEnabled: fc.boolean(),
-    esicPercent: percent,
-    esicGrossLimit: fc.option(amount),
-    dayRateBasis: fc.constantFrom(...DAY_RATE_BASES),
-    alternateOffDayRule: fc.option(
-      fc.record({
-        weekday: fc.nat(6),
-        occurrences: fc.subarray([1, 2, 3, 4, 5], { minLength: 1, maxLength: 3 }),
-      }),
-    ),
-    joinDate: fc.option(date),
-    offDayWorkPolicy: fc.constantFrom(...OFF_DAY_WORK_POLICIES),
-    offDayOtRatePerHour: fc.option(amount),
-    esicEligibilityBasis: fc.constantFrom(...ESIC_ELIGIBILITY_BASES),
-    contributionRoundingEnabled: fc.boolean(),
-  }),
+  profile: createProfileArbitrary(date),
 });
 
 const attendanceDay = fc.record({

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ANIMATION_DURATION_MS } from '../src/theme/metrics';
+import { ANIMATION_DURATION_MS } from '../../src/theme/metrics';
 
 /** Ends pending writes, reloads and transitions. `launchApp` has installed fake timers. */
 export function flushAsyncWork() {

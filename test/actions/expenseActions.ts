@@ -1,5 +1,5 @@
-import { buildCategory } from './builders';
-import { renderApp } from './renderApp';
+import { buildCategory } from '../builders';
+import { renderApp } from '../renderApp';
 import { pressButton } from './userActions';
 
 export const FOOD = buildCategory({ id: 1, name: 'Food' });

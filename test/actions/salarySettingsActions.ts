@@ -1,4 +1,4 @@
-import { renderApp } from './renderApp';
+import { renderApp } from '../renderApp';
 import { openTab, pressButton } from './userActions';
 
 /** Opens Salary settings from the Salary tab, so that saving returns to the breakdown. */
@@ -7,8 +7,4 @@ export async function renderSalarySettings(records) {
   await openTab('Salary');
   await pressButton('Salary settings');
   return services;
-}
-
-export function readRevisions(services) {
-  return services.repository.read((tables) => tables.revisions.listAll());
 }

@@ -1,5 +1,5 @@
-import { fillField, openTab, pressButton } from '../userActions';
-import { encodeJson } from './encodeJson';
+import { encodeJson } from '../encodeJson';
+import { fillField, openTab, pressButton } from './userActions';
 
 export async function openBackupScreen() {
   await openTab('Settings');

@@ -12,7 +12,8 @@ import {
   buildSalaryInput,
   buildSalaryProfile,
 } from '../builders';
-import { listDays } from './calculateWithCause';
+import { listDays } from '../calculateWithCause';
+import { payItemKind } from './fieldArbitraries';
 
 const generateAmount = (min, max, step) =>
   fc.integer({ min: min / step, max: max / step }).map((count) => count * step * 100);
@@ -41,9 +42,8 @@ const profileArbitrary = fc
   })
   .map(buildSalaryProfile);
 
-const kind = fc.constantFrom('allowance', 'deduction');
 const componentFields = {
-  kind,
+  kind: payItemKind,
   active: fc.constantFrom(true, true, true, false),
   prorated: fc.boolean(),
   includedInPfWage: fc.boolean(),
@@ -92,9 +92,12 @@ export const monthArbitrary = fc
     daysSinceEnd: fc.integer({ min: -3, max: 10 }),
     profile: profileArbitrary,
     components: fc.array(componentArbitrary, { maxLength: 4 }),
-    adjustments: fc.array(fc.record({ kind, amount: generateAmount(100, 5_000, 100) }), {
-      maxLength: 2,
-    }),
+    adjustments: fc.array(
+      fc.record({ kind: payItemKind, amount: generateAmount(100, 5_000, 100) }),
+      {
+        maxLength: 2,
+      },
+    ),
     days: fc.array(dayArbitrary, { minLength: 31, maxLength: 31 }),
   })
   .map(buildMonth);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildRevision } from './builders';
-import { renderApp } from './renderApp';
+import { buildRevision } from '../builders';
+import { renderApp } from '../renderApp';
 import { openTab, pressControl } from './userActions';
 
 /** Opens the Calendar on Monday, 21 September 2026. A day earns 1,000, and overtime 150 an hour. */
@@ -30,8 +30,4 @@ export function openDay(dayMonth) {
 
 export function toggleDay(dayMonth) {
   return pressControl('checkbox', createCellPattern(dayMonth));
-}
-
-export function readAttendance({ repository }) {
-  return repository.read((tables) => tables.attendance.listAll());
 }
