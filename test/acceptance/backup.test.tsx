@@ -71,25 +71,42 @@ describe('creating a backup', () => {
     expect(screen.getByRole('button', { name: 'Backup & Restore, Today' })).toBeOnTheScreen();
   });
 
-  test.each([
+  describe.each([
     ['cancelled', /^Not saved/],
     ['failed', /^Couldn’t save the file/],
-  ])('shows a %s save, and does not count it', async (saveOutcome, message) => {
-    const { fileService, flagStore } = await renderWithCreatedBackup();
-    fileService.saveOutcome = saveOutcome;
+  ])('a %s save', (saveOutcome, expectedMessage) => {
+    test('shows a toast', async () => {
+      const { fileService } = await renderWithCreatedBackup();
+      fileService.saveOutcome = saveOutcome;
 
-    await pressButton('Save');
+      await pressButton('Save');
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(await flagStore.read()).not.toHaveProperty('backupSavedAt');
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    test('does not count as the last backup', async () => {
+      const { fileService, flagStore } = await renderWithCreatedBackup();
+      fileService.saveOutcome = saveOutcome;
+
+      await pressButton('Save');
+
+      expect(await flagStore.read()).not.toHaveProperty('backupSavedAt');
+    });
   });
 
-  test('shares the file, and does not count it as saved', async () => {
-    const { fileService, flagStore } = await renderWithCreatedBackup();
+  test('shares the file', async () => {
+    const { fileService } = await renderWithCreatedBackup();
 
     await pressButton('Share');
 
     expect(fileService.sharedFiles).toMatchObject([{ name: 'dayworth-backup-2026-09-30.json' }]);
+  });
+
+  test('does not count Share as the last backup', async () => {
+    const { flagStore } = await renderWithCreatedBackup();
+
+    await pressButton('Share');
+
     expect(await flagStore.read()).not.toHaveProperty('backupSavedAt');
   });
 

@@ -89,13 +89,21 @@ test('refuses a note of 201 characters', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Too long. The character limit is 200');
 });
 
-test('offers only Leave, and no overtime, on a future date', async () => {
+test('offers only Leave on a future date', async () => {
   await renderCalendar();
 
   await openDay('22 September');
 
   expect(screen.getAllByRole('radio', { disabled: true })).toHaveLength(3);
   expect(screen.getByRole('radio', { name: 'Leave' })).toBeEnabled();
+});
+
+test('offers no overtime on a future date', async () => {
+  await renderCalendar();
+
+  await openDay('22 September');
+
+  expect(screen.getByLabelText('Note')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Overtime hours')).toBeNull();
 });
 

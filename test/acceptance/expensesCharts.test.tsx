@@ -31,7 +31,7 @@ describe('pie', () => {
     expect(listLabels('checkbox')).toEqual(['Travel, ₹749.50, 75%', 'Food, ₹250.50, 25%']);
   });
 
-  test('does not call a tiny share 0%', async () => {
+  test('shows a share that rounds to 0% as <1%', async () => {
     await openExpenses({
       expenses: [
         buildExpense({ amount: 1_00 }),

@@ -22,12 +22,19 @@ function renderHome({ profile, ...records } = {}) {
 }
 
 describe('today', () => {
-  test('is marked with one tap, and shows what it earns', async () => {
+  test('is marked with one tap', async () => {
     await renderHome();
 
     await pressControl('radio', 'Half Day');
 
     expect(screen.getByRole('radio', { name: 'Half Day' })).toBeChecked();
+  });
+
+  test('shows what it earns once it is marked', async () => {
+    await renderHome();
+
+    await pressControl('radio', 'Half Day');
+
     expect(screen.getByText('+₹500 basic')).toBeVisible();
   });
 

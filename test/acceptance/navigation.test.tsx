@@ -12,3 +12,14 @@ test.each(['Home', 'Calendar', 'Salary', 'Reports', 'Settings'])(
     expect(screen.getByRole('tab', { name })).toBeSelected();
   },
 );
+
+test.each(['Calendar', 'Salary', 'Reports', 'Settings'])(
+  'shows the %s screen in its tab',
+  async (name) => {
+    await renderApp({ records: {} });
+
+    await openTab(name);
+
+    expect(screen.getByRole('heading', { name })).toBeVisible();
+  },
+);

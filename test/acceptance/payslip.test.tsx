@@ -173,6 +173,13 @@ describe('figures', () => {
     await pressButton('Remove this payslip');
 
     expect(await listStoredRecords(services, 'payslips')).toEqual([]);
+  });
+
+  test('asks for a payslip again after its removal', async () => {
+    const services = await openPayslipCheck({ net: 24_840_00 });
+
+    await pressButton('Remove this payslip');
+
     expect(screen.getByText('Got your payslip?')).toBeVisible();
   });
 

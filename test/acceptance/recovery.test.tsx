@@ -20,15 +20,22 @@ const setNewerVersion = (database) => database.execAsync('PRAGMA user_version = 
 // The first migration then fails, because its tables exist.
 const resetVersion = (database) => database.execAsync('PRAGMA user_version = 0');
 
-test.each([
+describe.each([
   ['fails to open', () => Promise.reject(new Error('Locked')), 'Couldn’t open your records'],
   ['fails to migrate', resetVersion, 'Couldn’t open your records'],
   ['is newer than the app', setNewerVersion, 'Update Dayworth'],
-])('explains a database that %s, and keeps its records', async (_name, beforeOpen, title) => {
-  const { database } = await launchWithDatabase(beforeOpen);
+])('a database that %s', (_description, beforeOpen, expectedTitle) => {
+  test('gets an explanation', async () => {
+    await launchWithDatabase(beforeOpen);
 
-  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-  expect(database.dumpTables().expenses).toHaveLength(1);
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  test('keeps its records', async () => {
+    const { database } = await launchWithDatabase(beforeOpen);
+
+    expect(database.dumpTables().expenses).toHaveLength(1);
+  });
 });
 
 test('opens the app when Retry succeeds', async () => {

@@ -160,16 +160,29 @@ describe('permission', () => {
     await openReminders({ reminder: REMINDER }, { permission: 'denied' });
 
     expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('when revoked while the app was closed, offers the system settings', async () => {
+    await openReminders({ reminder: REMINDER }, { permission: 'denied' });
+
     expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
   });
 
-  test('when revoked in the background, cancels the schedule and says why', async () => {
+  test('when revoked in the background, cancels the schedule', async () => {
     const { reminderScheduler } = await openReminders({ reminder: REMINDER });
     reminderScheduler.permission = 'denied';
 
     await returnToForeground();
 
     expect(reminderScheduler.scheduled).toBeNull();
+  });
+
+  test('when revoked in the background, says that the reminder is off', async () => {
+    const { reminderScheduler } = await openReminders({ reminder: REMINDER });
+    reminderScheduler.permission = 'denied';
+
+    await returnToForeground();
+
     expect(screen.getByText(/^Your reminder is now off/)).toBeOnTheScreen();
   });
 

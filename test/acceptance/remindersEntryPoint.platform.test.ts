@@ -15,18 +15,29 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
 }));
 
-test('the entry module alone writes and reports an answer, without mounting the app', async () => {
-  const services = await createTestServices({ records: {} });
-  createDeviceServices.mockImplementation((telemetry) => Object.assign(services, { telemetry }));
-  process.env.EXPO_PUBLIC_TELEMETRY_URL = 'unused:';
-  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
-  const request = { identifier: 'attendance-reminder-3' };
+describe('an answer that reaches the entry module before the app mounts', () => {
+  let services;
 
-  jest.requireActual('../../index');
-  await pressAction({ date: services.clock.now.getTime(), request }, 'half');
-  await services.telemetry.waitForWrites();
+  // The entry module registers its handlers only when it first loads.
+  beforeAll(async () => {
+    services = await createTestServices({ records: {} });
+    createDeviceServices.mockImplementation((telemetry) => Object.assign(services, { telemetry }));
+    process.env.EXPO_PUBLIC_TELEMETRY_URL = 'unused:';
+    jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+    const request = { identifier: 'attendance-reminder-3' };
 
-  const attendance = await listStoredRecords(services, 'attendance');
-  expect(attendance).toMatchObject([{ date: '2026-09-30', status: 'half' }]);
-  expect(await AsyncStorage.getItem('telemetryQueue')).toBe('[{"name":"reminder_answered"}]');
+    jest.requireActual('../../index');
+    await pressAction({ date: services.clock.now.getTime(), request }, 'half');
+    await services.telemetry.waitForWrites();
+  });
+
+  test('is written', async () => {
+    expect(await listStoredRecords(services, 'attendance')).toMatchObject([
+      { date: '2026-09-30', status: 'half' },
+    ]);
+  });
+
+  test('is queued for telemetry', async () => {
+    expect(await AsyncStorage.getItem('telemetryQueue')).toBe('[{"name":"reminder_answered"}]');
+  });
 });

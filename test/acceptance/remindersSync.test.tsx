@@ -35,14 +35,14 @@ test('schedules the stored reminder at launch', async () => {
   });
 });
 
-test('reschedules after a change of language', async () => {
-  const { schedule } = await renderWithScheduleSpy();
+test('reschedules with translated text after a change of language', async () => {
+  const { reminderScheduler } = await renderApp({ records: { reminder: REMINDER } });
   await openTab('Settings');
   await pressButton(/^Language/);
 
   await pressControl('radio', /Español/);
 
-  expect(schedule).toHaveBeenCalledTimes(1);
+  expect(reminderScheduler.scheduled.content.title).toBe('¿Trabajaste hoy?');
 });
 
 test('reschedules when a reload finds another time zone', async () => {

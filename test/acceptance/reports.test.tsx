@@ -242,6 +242,7 @@ describe('name and employer', () => {
     await fillField('Your name', ' ');
     await pressButton('Done');
 
+    expect(readPreview()).toContain('Personal estimate 26 Working days');
     expect(readPreview()).not.toContain('Asha Verma');
   });
 

@@ -107,7 +107,7 @@ describe('breakdown', () => {
     ).toBeVisible();
   });
 
-  test('opens the slip preview above the Reports tab', async () => {
+  test('goes back from the slip preview to the Reports tab', async () => {
     await openSalary({ attendance: buildAttendance({ present: 20 }) });
 
     await pressButton('Generate slip');

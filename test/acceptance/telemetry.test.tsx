@@ -42,13 +42,27 @@ describe('screen tracking', () => {
 });
 
 describe('the analytics switch', () => {
-  test('stores an opt-out and disables telemetry', async () => {
-    const { telemetry, repository, flagStore } = await renderApp({ records: {} });
+  test('disables telemetry', async () => {
+    const { telemetry } = await renderApp({ records: {} });
 
     await pressAnalyticsSwitch();
 
     expect(telemetry.isEnabled).toBe(false);
+  });
+
+  test('stores an opt-out in the flags', async () => {
+    const { flagStore } = await renderApp({ records: {} });
+
+    await pressAnalyticsSwitch();
+
     expect(await flagStore.read()).toMatchObject({ analyticsOptedOut: true });
+  });
+
+  test('stores an opt-out in the settings', async () => {
+    const { repository } = await renderApp({ records: {} });
+
+    await pressAnalyticsSwitch();
+
     expect(await repository.read((tables) => tables.settings.get())).toMatchObject({
       analyticsEnabled: false,
     });

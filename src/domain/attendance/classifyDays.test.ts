@@ -22,13 +22,13 @@ test('counts alternate offs by calendar month within a pay cycle', () => {
   expect(listDatesWith('isOffDay', days)).toEqual(['2026-08-22', '2026-09-12']);
 });
 
-test('calls only past working days without a record unmarked', () => {
+test('sets isUnmarked only for past working days without a record', () => {
   const days = classifyRange({ attendance: buildAttendance({ present: 3, absent: 1 }) });
 
   expect(listDatesWith('isUnmarked', days)).toEqual(['2026-09-05', '2026-09-07']);
 });
 
-test('calls no day before joinDate unmarked', () => {
+test('sets isUnmarked for no day before joinDate', () => {
   expect(listDatesWith('isUnmarked', classifyRange({ joinDate: '2026-09-07' }))).toEqual([
     '2026-09-07',
   ]);
@@ -67,7 +67,7 @@ test.each([
   },
 );
 
-test('counts future paid leave as payable, and apart', () => {
+test('counts future paid leave in payableDayCount and futurePaidLeaveDayCount', () => {
   const days = classifyRange({
     attendance: [buildAttendanceDay({ date: '2026-09-25', status: 'leave' })],
   });

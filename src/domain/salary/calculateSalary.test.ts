@@ -199,7 +199,7 @@ describe('ESIC', () => {
   });
 });
 
-test('does not call a net of exactly zero floored', () => {
+test('leaves isNetFloored false for a net of exactly zero', () => {
   const adjustments = [buildAdjustment({ kind: 'deduction', amount: 26_000_00 })];
 
   expect(calculateWithProfile({ mode: 'fixed' }, { adjustments })).toMatchObject({

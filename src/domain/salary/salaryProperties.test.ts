@@ -18,10 +18,8 @@ test('earning lines sum to the earning totals', () => {
   assertForEachInput((input) => {
     const { earningLines, earnedBasic, allowanceTotal, otPay, gross } = calculateSalary(input);
 
-    expect([sumAmounts(earningLines), earnedBasic + allowanceTotal + otPay]).toEqual([
-      gross,
-      gross,
-    ]);
+    expect(sumAmounts(earningLines)).toBe(gross);
+    expect(earnedBasic + allowanceTotal + otPay).toBe(gross);
   });
 });
 
@@ -30,10 +28,8 @@ test('deduction lines sum to the deduction totals', () => {
     const { deductionLines, pf, esic, otherDeductionTotal, deductionTotal } =
       calculateSalary(input);
 
-    expect([sumAmounts(deductionLines), pf + esic + otherDeductionTotal]).toEqual([
-      deductionTotal,
-      deductionTotal,
-    ]);
+    expect(sumAmounts(deductionLines)).toBe(deductionTotal);
+    expect(pf + esic + otherDeductionTotal).toBe(deductionTotal);
   });
 });
 

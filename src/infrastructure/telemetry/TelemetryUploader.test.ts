@@ -23,7 +23,7 @@ function startTelemetry(overrides) {
   return telemetry;
 }
 
-/** Lets sockets progress while the fake clock stands still. */
+/** Lets sockets progress without advancing the fake clock. */
 async function waitUntil(isSatisfied) {
   while (!(await isSatisfied())) await new Promise((resolve) => setImmediate(resolve));
 }
@@ -186,13 +186,21 @@ describe('when the server hangs', () => {
     expect(server.requests[1].body.events).toEqual([{ name: 'expense_saved' }]);
   });
 
-  test('an opt-out aborts the request, clears the queue and schedules no retry', async () => {
+  test('an opt-out discards the batch of the aborted request', async () => {
     const { telemetry, request } = await startHangingRequest();
 
     telemetry.setEnabled(false);
     await waitUntil(() => request.socket.destroyed);
 
     expect(await telemetry.listQueuedEvents()).toEqual([]);
+  });
+
+  test('an opt-out does not retry the aborted request', async () => {
+    const { telemetry, request } = await startHangingRequest();
+
+    telemetry.setEnabled(false);
+    await waitUntil(() => request.socket.destroyed);
+
     expect(jest.getTimerCount()).toBe(0);
   });
 

@@ -1,7 +1,7 @@
 import { buildExpense } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
 import { listStoredRecords } from '../../../test/queries/listStoredRecords';
-import { selectMonthExpenses } from '../selectors/expenseSelectors';
+import { selectExpenseMonth, selectMonthExpenses } from '../selectors/expenseSelectors';
 import { selectToday } from '../selectors/payMonthSelectors';
 import { changeExpenseMonth, saveExpense } from './expenseThunks';
 import { refreshToday } from './viewThunks';
@@ -68,4 +68,14 @@ test.each([
   const result = store.dispatch(saveExpense({ ...newExpense, ...overrides }));
 
   await expect(result).rejects.toThrow(expectedMessage);
+});
+
+test('keeps the loaded month and its expenses until the requested month has loaded', async () => {
+  const { store } = await createTestStore({ records: { expenses: [buildExpense()] } });
+  await store.dispatch(changeExpenseMonth('2026-09'));
+
+  void store.dispatch(changeExpenseMonth('2026-08'));
+
+  expect(selectExpenseMonth(store.getState())).toBe('2026-09');
+  expect(selectMonthExpenses(store.getState())).toMatchObject([{ date: '2026-09-10' }]);
 });

@@ -8,6 +8,7 @@ import {
   selectSelectedMonth,
   selectSelectedPayMonth,
 } from '../selectors/payMonthSelectors';
+import { markDays } from './attendanceThunks';
 import { loadRecords } from './loadRecords';
 import { changeSelectedMonth, refreshToday } from './viewThunks';
 
@@ -44,7 +45,7 @@ test('ignores a load that ends after a later one', async () => {
   expect(selectSelectedPayMonth(store.getState()).month).toBe('2025-06');
 });
 
-test('reads a changed setting when a month switch overtakes its load', async () => {
+test('reads a changed setting when a month switch supersedes its load', async () => {
   const { store, services } = await createTestStore({ records });
   await services.repository.write((tables) =>
     tables.settings.set({ ...DEFAULT_APP_SETTINGS, currency: '€' }),
@@ -58,7 +59,7 @@ test('reads a changed setting when a month switch overtakes its load', async () 
   expect(selectSettings(store.getState()).currency).toBe('€');
 });
 
-test('withdraws the figures when a load fails', async () => {
+test('clears the figures when a load fails', async () => {
   const { store, services } = await createTestStore({ records });
   services.database.failStatement(1);
 
@@ -96,4 +97,14 @@ test('reads as many rows with ten years of history as with one', async () => {
   }
 
   expect(await countRowsRead('2016-10')).toBe(await countRowsRead('2025-10'));
+});
+
+test('does not read the configuration again after a write to a month', async () => {
+  const { store, services } = await createTestStore({ records });
+  const readFlags = jest.spyOn(services.flagStore, 'read');
+
+  await store.dispatch(markDays(['2026-09-30'], 'present'));
+
+  expect(selectCurrentPayMonth(store.getState()).counts.presentDayCount).toBe(4);
+  expect(readFlags).not.toHaveBeenCalled();
 });

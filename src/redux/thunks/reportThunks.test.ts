@@ -18,7 +18,7 @@ test('gives a fixed salary a slip without attendance', async () => {
     revisions: [buildRevision({ mode: 'fixed' })],
   });
 
-  expect(result.ok).toBe(true);
+  expect(result.value.payMonths).toMatchObject([{ estimate: { breakdown: { net: 26_000_00 } } }]);
 });
 
 test('gives a month with only an adjustment a slip', async () => {
@@ -26,7 +26,7 @@ test('gives a month with only an adjustment a slip', async () => {
 
   const result = await fetchRecords('salarySlip', records);
 
-  expect(result.ok).toBe(true);
+  expect(result.value.payMonths).toMatchObject([{ estimate: { breakdown: { net: 5_000_00 } } }]);
 });
 
 test('refuses a slip for an unmarked month before the first revision', async () => {
@@ -40,7 +40,7 @@ test('refuses a slip for an unmarked month before the first revision', async () 
 test('accepts a PDF of 3,000 expenses', async () => {
   const result = await fetchRecords('expenseReport', { expenses: buildExpenses(3000) });
 
-  expect(result.ok).toBe(true);
+  expect(result.value.expenses).toHaveLength(3000);
 });
 
 test('refuses a PDF of 3,001 expenses', async () => {

@@ -48,11 +48,11 @@ test('corrects one revision and no later one', async () => {
 test('rejects a change outside the limits of the profile', async () => {
   const { store } = await createTestStore({ records: { revisions: [september] } });
 
-  const saving = store.dispatch(
+  const result = store.dispatch(
     saveEditFromMonth(buildEdit(september, { pfPercent: 101 }), '2026-09'),
   );
 
-  await expect(saving).rejects.toThrow('pfPercent');
+  await expect(result).rejects.toThrow('pfPercent');
 });
 
 test.each([
