@@ -47,6 +47,17 @@ test('also keeps an analytics opt-out', async () => {
   });
 });
 
+test('keeps an analytics opt-out that only the flags hold', async () => {
+  const { store, services } = await createTestStore({
+    records: {},
+    flags: { analyticsOptedOut: true },
+  });
+
+  await store.dispatch(deleteAllData());
+
+  expect(await services.flagStore.read()).toMatchObject({ analyticsOptedOut: true });
+});
+
 test('deletes cached exports', async () => {
   const { store, services } = await createUsedStore();
 

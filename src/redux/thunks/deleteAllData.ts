@@ -1,6 +1,6 @@
 import type { AppThunk } from '../createStore';
 import { clearAllTables } from '../queries/clearAllTables';
-import { selectSettings } from '../selectors/configurationSelectors';
+import { selectIsAnalyticsEnabled } from '../selectors/analyticsSelectors';
 import { commitDataReset } from './commitDataReset';
 import { loadRecords } from './loadRecords';
 
@@ -10,8 +10,7 @@ import { loadRecords } from './loadRecords';
  */
 export function deleteAllData(): AppThunk<'deleted' | 'cleanupFailed'> {
   return async (dispatch, getState, { repository, fileService, reminderScheduler, telemetry }) => {
-    const { analyticsEnabled } = selectSettings(getState());
-    const keptFlags = analyticsEnabled ? {} : { analyticsOptedOut: true };
+    const keptFlags = selectIsAnalyticsEnabled(getState()) ? {} : { analyticsOptedOut: true };
     await dispatch(commitDataReset(clearAllTables, () => keptFlags));
 
     const results = await Promise.allSettled([

@@ -100,6 +100,17 @@ describe('analytics', () => {
     expect(selectSettings(store.getState()).analyticsEnabled).toBe(false);
   });
 
+  test('stays off when only the flags hold the opt-out', async () => {
+    const { store, services } = await createTestStore({
+      records: {},
+      flags: { analyticsOptedOut: true },
+    });
+
+    await store.dispatch(restoreBackup(buildAppRecords()));
+
+    expect(await services.flagStore.read()).toMatchObject({ analyticsOptedOut: true });
+  });
+
   test('stays off through Delete All Data and a restore', async () => {
     const { store } = await createTestStore({ records: optedOutRecords });
     await store.dispatch(deleteAllData());

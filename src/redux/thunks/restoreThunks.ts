@@ -7,6 +7,7 @@ import type { AppThunk } from '../createStore';
 import { readAllRecords } from '../queries/readAllRecords';
 import { readRecordCounts } from '../queries/readRecordCounts';
 import { replaceAllRecords, type ProgressListener } from '../queries/replaceAllRecords';
+import { selectIsAnalyticsEnabled } from '../selectors/analyticsSelectors';
 import { selectSettings } from '../selectors/configurationSelectors';
 import { commitDataReset } from './commitDataReset';
 import { loadRecords } from './loadRecords';
@@ -40,7 +41,7 @@ function commitRestore(
 ): AppThunk {
   return async (dispatch, getState, { telemetry }) => {
     const analyticsEnabled =
-      records.settings.analyticsEnabled && selectSettings(getState()).analyticsEnabled;
+      records.settings.analyticsEnabled && selectIsAnalyticsEnabled(getState());
     const settings = { ...records.settings, analyticsEnabled };
     await dispatch(
       commitDataReset(
