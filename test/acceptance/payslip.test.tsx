@@ -176,7 +176,7 @@ describe('figures', () => {
   });
 
   test('asks for a payslip again after its removal', async () => {
-    const services = await openPayslipCheck({ net: 24_840_00 });
+    await openPayslipCheck({ net: 24_840_00 });
 
     await pressButton('Remove this payslip');
 
