@@ -53,6 +53,19 @@ const MISSING_IN_HERMES = [
   { object: 'Intl', property: 'Locale' },
 ];
 
+const TEXT_ATTRIBUTE =
+  'JSXAttribute[name.name=/^(title|subtitle|label|message|placeholder|hint|aria-label|accessibility(Label|Hint))$/]';
+const TEXT_EXPRESSION = `:matches(JSXElement, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
+const WORD_LITERAL = 'Literal[value=type(string)][value=/[a-z]/i]';
+
+/** What i18next/no-literal-string, which checks only plain JSX text, does not report. */
+const UNTRANSLATED_TEXT_SELECTORS = [
+  `${TEXT_ATTRIBUTE} > ${WORD_LITERAL}`,
+  `${TEXT_EXPRESSION} > ${WORD_LITERAL}`,
+  `${TEXT_EXPRESSION} > :matches(ConditionalExpression, LogicalExpression) > ${WORD_LITERAL}`,
+  `${TEXT_EXPRESSION} > TemplateLiteral > TemplateElement[value.cooked=/[a-z]/i]`,
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'screenshots/', 'test-results/'] },
   expoConfig,
@@ -119,11 +132,10 @@ module.exports = defineConfig([
           selector: 'Property[key.name=/^(margin|padding|border(Top|Bottom)?)(Left|Right)/]',
           message: 'Use the Start or End property, which follows the layout direction.',
         },
-        {
-          selector:
-            'JSXAttribute[name.name=/^(title|subtitle|label|message|placeholder|hint|aria-label|accessibility(Label|Hint))$/] > Literal[value=/[a-z]/i]',
+        ...UNTRANSLATED_TEXT_SELECTORS.map((selector) => ({
+          selector,
           message: 'Translate user-facing text with t().',
-        },
+        })),
       ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
