@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, View, type Text } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../../theme/metric
 import { AppText } from '../text/AppText';
 import { SheetBackdrop } from './SheetBackdrop';
 import { useSheetControls } from './sheetContexts';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -40,6 +41,7 @@ export function Sheet({
   const animatedIndex = useSharedValue(-1);
   const [footerHeight, setFooterHeight] = useState<number>(footer ? SIZES.control : 0);
   const bottomPadding = insets.bottom + SPACING.card;
+  const bottomInset = SPACING.tight + footerHeight + bottomPadding;
   const requestDismiss = onDismissRequest ?? closeSheet;
 
   useBackButton(!isClosing, requestDismiss);
@@ -79,36 +81,21 @@ export function Sheet({
         onChange={focusTitle}
         onClose={closeSheet}
       >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
-        >
-          <View
-            style={[styles.content, { paddingBottom: footerHeight + bottomPadding + SPACING.card }]}
-          >
-            <View style={styles.titles}>
-              <AppText ref={titleRef} role="heading" variant="subtitle">
-                {title}
+        <SheetScrollView bottomInset={bottomInset}>
+          <View style={styles.titles}>
+            <AppText ref={titleRef} role="heading" variant="subtitle">
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="caption" isSecondary>
+                {subtitle}
               </AppText>
-              {subtitle !== undefined && (
-                <AppText variant="caption" isSecondary>
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            {children}
+            )}
           </View>
-        </BottomSheetScrollView>
+          {children}
+        </SheetScrollView>
         {footer && (
-          <View
-            style={[
-              styles.footer,
-              {
-                paddingBottom: bottomPadding,
-                marginTop: -(footerHeight + bottomPadding + SPACING.tight),
-              },
-            ]}
-          >
+          <View style={[styles.footer, { paddingBottom: bottomPadding, marginTop: -bottomInset }]}>
             <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
               {footer}
             </View>
@@ -147,7 +134,6 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.outline,
     opacity: 0.5,
   },
-  content: { gap: 14, paddingHorizontal: SPACING.gutter, paddingTop: 4 },
   titles: { gap: 2 },
   // The sheet takes its height from the scroll content, so the footer overlaps that content's padding.
   footer: {
