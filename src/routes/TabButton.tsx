@@ -2,7 +2,7 @@ import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
-import Wallet from 'iconsax-react-nativejs/dist/esm/Wallet2';
+import Wallet2 from 'iconsax-react-nativejs/dist/esm/Wallet2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +13,7 @@ import { BRAND_COLORS } from '../theme/palettes';
 const TAB_ICONS = {
   Home: Home2,
   Calendar,
-  Salary: Wallet,
+  Salary: Wallet2,
   Reports: DocumentText,
   Settings: Setting2,
 };

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { getOvertimeRate } from '../../domain/attendance/getOvertimeRate';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { MAX_NOTE_LENGTH, type IsoDate } from '../../models/fieldSchemas';
+import { type IsoDate } from '../../models/fieldSchemas';
 import { useAppSelector } from '../../redux/hooks';
 import { selectDay, selectSalaryInputOfDate } from '../../redux/selectors/attendanceSelectors';
 import { selectToday } from '../../redux/selectors/payMonthSelectors';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
-import { TextField } from '../fields/TextField';
+import { NoteField } from '../fields/NoteField';
 import { FormSheet } from '../sheets/FormSheet';
 import { useSheetControls } from '../sheets/sheetContexts';
 import { DayEarningsNotice } from './DayEarningsNotice';
@@ -78,15 +78,7 @@ export function DaySheet({ date }: { date: IsoDate }) {
           ratePerHour={profile && getOvertimeRate(profile, { isOffDay, record: draftMark })}
         />
       )}
-      <TextField
-        {...form.bindTextField('note')}
-        label={t('common.note')}
-        placeholder={t('common.optional')}
-        characterLimit={MAX_NOTE_LENGTH}
-        multiline
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-      />
+      <NoteField {...form.bindTextField('note')} multiline submitBehavior="blurAndSubmit" />
       {salaryInput && draftMark && <DayEarningsNotice salaryInput={salaryInput} mark={draftMark} />}
     </FormSheet>
   );

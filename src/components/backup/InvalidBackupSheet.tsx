@@ -6,6 +6,7 @@ import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/backupFormat';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { Notice } from '../feedback/Notice';
+import { CancelButton } from '../sheets/CancelButton';
 import { Sheet } from '../sheets/Sheet';
 import { useSheetControls } from '../sheets/sheetContexts';
 import { AppText } from '../text/AppText';
@@ -42,7 +43,7 @@ export function InvalidBackupSheet({ failure, onPickAgain }: InvalidBackupSheetP
       title={t('invalidBackup.title')}
       footer={
         <ButtonRow
-          secondary={<Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />}
+          secondary={<CancelButton />}
           primary={<Button label={t('invalidBackup.pickAgain')} onPress={closeAndPickAgain} />}
         />
       }

@@ -7,13 +7,13 @@ import { useAppDispatch } from '../../redux/hooks';
 import { restoreBackup, undoRestore } from '../../redux/thunks/restoreThunks';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
+import { CancelButton } from '../sheets/CancelButton';
 import { Sheet } from '../sheets/Sheet';
-import { useSheetControls } from '../sheets/sheetContexts';
+import { useCloseWithToast } from '../sheets/useCloseWithToast';
 import { AppText } from '../text/AppText';
 import { RecordCountTable } from './RecordCountTable';
 import { RestartNotice } from './RestartNotice';
 import { RestoreProgress } from './RestoreProgress';
-import { useCloseWithToast } from './useCloseWithToast';
 import { useFormatTimestamp } from './useFormatTimestamp';
 
 const THUNKS_BY_SOURCE = { file: restoreBackup, snapshot: undoRestore };
@@ -37,7 +37,6 @@ export function RestoreSheet({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formatTimestamp = useFormatTimestamp();
-  const { closeSheet } = useSheetControls();
   const closeWithToast = useCloseWithToast(t(`restore.${source}.succeeded`));
   const { startTask } = useExclusiveTask();
   const [progress, setProgress] = useState<number | null>(null);
@@ -56,7 +55,7 @@ export function RestoreSheet({
 
   const buttons = (
     <ButtonRow
-      secondary={<Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />}
+      secondary={<CancelButton />}
       primary={
         <Button
           variant={hasStoredRecords ? 'danger' : 'primary'}

@@ -4,29 +4,31 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import { Chip } from './Chip';
 
 interface WeekdayPickerProps {
-  weekdays: number[];
-  /** Receives the selected weekdays in ascending order. */
-  onChange: (weekdays: number[]) => void;
+  role: 'checkbox' | 'radio';
+  selectedWeekdays: number[];
+  disabledWeekdays?: number[];
+  onSelect: (weekday: number) => void;
 }
 
-export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps) {
+export function WeekdayPicker({
+  role,
+  selectedWeekdays,
+  disabledWeekdays,
+  onSelect,
+}: WeekdayPickerProps) {
   const { firstWeekday, formatWeekday } = useLocalization();
-
-  function toggleWeekday(weekday: number) {
-    if (weekdays.includes(weekday)) onChange(weekdays.filter((selected) => selected !== weekday));
-    else onChange([...weekdays, weekday].sort((first, second) => first - second));
-  }
 
   return (
     <View style={styles.row}>
       {listWeekdays(firstWeekday).map((weekday) => (
         <Chip
           key={weekday}
-          role="checkbox"
+          role={role}
           text={formatWeekday(weekday, 'short')}
           label={formatWeekday(weekday, 'long')}
-          isSelected={weekdays.includes(weekday)}
-          onPress={() => toggleWeekday(weekday)}
+          isSelected={selectedWeekdays.includes(weekday)}
+          isDisabled={disabledWeekdays?.includes(weekday)}
+          onPress={() => onSelect(weekday)}
         />
       ))}
     </View>

@@ -41,19 +41,19 @@ export function FileActions({ file, primaryAction = 'share', onSaved }: FileActi
   }
 
   const actions = {
-    save: { icon: FolderOpen, run: saveFile },
-    share: { icon: ExportCurve, run: shareFile },
+    save: { icon: FolderOpen, exportFile: saveFile },
+    share: { icon: ExportCurve, exportFile: shareFile },
   };
 
   function renderButton(name: keyof typeof actions) {
-    const { icon, run } = actions[name];
+    const { icon, exportFile } = actions[name];
     return (
       <Button
         variant={name === primaryAction ? 'primary' : secondaryVariant}
         icon={icon}
         label={t(`files.${name}.label`)}
         isDisabled={!file}
-        onPress={() => file && startTask(() => run(file), t(`files.${name}.failed`))}
+        onPress={() => file && startTask(() => exportFile(file), t(`files.${name}.failed`))}
       />
     );
   }

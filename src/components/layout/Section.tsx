@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../text/AppText';
+import { Footnote } from '../text/Footnote';
 
 interface SectionProps extends PropsWithChildren {
   title: string;
@@ -11,20 +12,16 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, footnote, children }: SectionProps) {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="captionStrong" isSecondary style={styles.text}>
+      <AppText role="heading" variant="captionStrong" isSecondary style={styles.title}>
         {title}
       </AppText>
       {children}
-      {footnote !== undefined && (
-        <AppText variant="caption" isSecondary style={styles.text}>
-          {footnote}
-        </AppText>
-      )}
+      {footnote !== undefined && <Footnote>{footnote}</Footnote>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: 6, marginTop: 4 },
-  text: { paddingHorizontal: SPACING.card },
+  title: { paddingHorizontal: SPACING.card },
 });

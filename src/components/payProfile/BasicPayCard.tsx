@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getRateField } from '../../domain/revisions/getRateField';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
+import { toggleNumber } from '../controls/toggleNumber';
 import { WeekdayPicker } from '../controls/WeekdayPicker';
 import { AmountField } from '../fields/AmountField';
 import { Field } from '../fields/Field';
@@ -16,7 +17,8 @@ interface BasicPayCardProps {
 
 export function BasicPayCard({ form, weeklyOffsHint }: BasicPayCardProps) {
   const { t } = useTranslation();
-  const rateField = getRateField(form.values.mode);
+  const { mode, weeklyOffs } = form.values;
+  const rateField = getRateField(mode);
 
   return (
     <Card>
@@ -37,8 +39,9 @@ export function BasicPayCard({ form, weeklyOffsHint }: BasicPayCardProps) {
         error={form.getError('weeklyOffs')}
       >
         <WeekdayPicker
-          weekdays={form.values.weeklyOffs}
-          onChange={(weekdays) => form.setValue('weeklyOffs', weekdays)}
+          role="checkbox"
+          selectedWeekdays={weeklyOffs}
+          onSelect={(weekday) => form.setValue('weeklyOffs', toggleNumber(weeklyOffs, weekday))}
         />
       </Field>
     </Card>

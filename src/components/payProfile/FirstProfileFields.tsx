@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectCurrentMonth,
   selectPayCycleStartDay,
 } from '../../redux/selectors/payMonthSelectors';
-import { SPACING } from '../../theme/metrics';
-import { AppText } from '../text/AppText';
+import { Footnote } from '../text/Footnote';
 import { BasicPayCard } from './BasicPayCard';
 import { DayWorthNotice } from './DayWorthNotice';
 import { PayrollModeSection } from './PayrollModeSection';
@@ -29,13 +27,7 @@ export function FirstProfileFields({ form }: { form: FirstProfileForm }) {
       {profile && (
         <DayWorthNotice exampleInput={{ month, payCycleStartDay, profile, components: [] }} />
       )}
-      <AppText variant="caption" isSecondary style={styles.footnote}>
-        {t('payProfile.moreLater')}
-      </AppText>
+      <Footnote>{t('payProfile.moreLater')}</Footnote>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: SPACING.card },
-});

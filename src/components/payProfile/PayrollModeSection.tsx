@@ -1,6 +1,6 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
-import Sun from 'iconsax-react-nativejs/dist/esm/Sun1';
+import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
 import { useTranslation } from 'react-i18next';
 import { PAYROLL_MODES, type SalaryProfile } from '../../models/SalaryProfile';
 import { Section } from '../layout/Section';
@@ -12,7 +12,7 @@ interface PayrollModeSectionProps {
   onChange: (mode: SalaryProfile['mode']) => void;
 }
 
-export const PAYROLL_MODE_ICONS = { monthly: Calendar, daily: Sun, fixed: Lock };
+export const PAYROLL_MODE_ICONS = { monthly: Calendar, daily: Sun1, fixed: Lock };
 
 export function PayrollModeSection({ mode, onChange }: PayrollModeSectionProps) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { AppText } from '../text/AppText';
+import { CancelButton } from './CancelButton';
 import { Sheet } from './Sheet';
 import { useSheetControls } from './sheetContexts';
 
@@ -24,7 +24,6 @@ export function ConfirmSheet({
   onConfirm,
   children,
 }: ConfirmSheetProps) {
-  const { t } = useTranslation();
   const { closeSheet } = useSheetControls();
 
   function confirmAndClose() {
@@ -37,13 +36,7 @@ export function ConfirmSheet({
       title={title}
       footer={
         <ButtonRow
-          secondary={
-            <Button
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={closeSheet}
-            />
-          }
+          secondary={<CancelButton label={cancelLabel} />}
           primary={
             <Button
               variant={isDestructive ? 'danger' : 'primary'}

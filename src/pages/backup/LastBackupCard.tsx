@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useBackupAgeText } from '../../components/backup/useBackupAgeText';
 import { useFormatTimestamp } from '../../components/backup/useFormatTimestamp';
+import { HeroCaption } from '../../components/hero/HeroCaption';
 import { HeroCard } from '../../components/hero/HeroCard';
-import { AppText } from '../../components/text/AppText';
 import { FittedText } from '../../components/text/FittedText';
 import { useAppSelector } from '../../redux/hooks';
 import { selectFlags } from '../../redux/selectors/configurationSelectors';
@@ -19,9 +19,9 @@ export function LastBackupCard() {
       <FittedText variant="display" color={BRAND_COLORS.onDark}>
         {ageText}
       </FittedText>
-      <AppText variant="caption" color={BRAND_COLORS.onDarkSecondary}>
+      <HeroCaption>
         {backupSavedAt ? formatTimestamp(backupSavedAt) : t('backup.neverSavedHint')}
-      </AppText>
+      </HeroCaption>
     </HeroCard>
   );
 }

@@ -1,4 +1,4 @@
-import Coin from 'iconsax-react-nativejs/dist/esm/Coin1';
+import Coin1 from 'iconsax-react-nativejs/dist/esm/Coin1';
 import Global from 'iconsax-react-nativejs/dist/esm/Global';
 import { CurrencySheet } from '../../components/preferences/CurrencySheet';
 import { LanguageSheet } from '../../components/preferences/LanguageSheet';
@@ -23,7 +23,7 @@ export function PreferenceRows() {
         onPress={() => openSheet(<LanguageSheet />)}
       />
       <ListRow
-        icon={Coin}
+        icon={Coin1}
         title={t('settings.currency')}
         subtitle={
           code ? t('welcome.namedCurrency', { symbol, name: t(`currency.names.${code}`) }) : symbol

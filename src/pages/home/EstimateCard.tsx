@@ -2,16 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { ProgressBar } from '../../components/graphics/ProgressBar';
 import { HeroAmount } from '../../components/hero/HeroAmount';
+import { HeroCaption } from '../../components/hero/HeroCaption';
 import { HeroCard } from '../../components/hero/HeroCard';
-import { AppText } from '../../components/text/AppText';
-import { RichText } from '../../components/text/RichText';
 import type { SalaryEstimate } from '../../domain/salary/summarizePayMonth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { SPACING } from '../../theme/metrics';
 import { BRAND_COLORS } from '../../theme/palettes';
 import { useCurrentMonthLinks } from './useCurrentMonthLinks';
-
-const { onDark, onDarkSecondary, onDarkOverlay } = BRAND_COLORS;
 
 export function EstimateCard({ estimate }: { estimate: SalaryEstimate }) {
   const { t, formatMoney, formatMonth, formatDateRange } = useLocalization();
@@ -52,21 +49,18 @@ export function EstimateCard({ estimate }: { estimate: SalaryEstimate }) {
         <HeroAmount amount={net} />
         {!isFixed && (
           <View style={styles.progress}>
-            <ProgressBar fraction={payableDayCount / workingDayCount} trackColor={onDarkOverlay} />
+            <ProgressBar
+              fraction={payableDayCount / workingDayCount}
+              trackColor={BRAND_COLORS.onDarkOverlay}
+            />
             <View style={styles.progressLabels}>
-              <AppText variant="caption" color={onDark}>
-                {payableText}
-              </AppText>
-              <RichText variant="caption" color={onDarkSecondary} emphasisColor={onDark}>
-                {t('home.projection', { amount: projectedNet })}
-              </RichText>
+              <HeroCaption>{payableText}</HeroCaption>
+              <HeroCaption>{t('home.projection', { amount: projectedNet })}</HeroCaption>
             </View>
           </View>
         )}
         {notes.map((note) => (
-          <AppText key={note} variant="caption" color={onDarkSecondary}>
-            {note}
-          </AppText>
+          <HeroCaption key={note}>{note}</HeroCaption>
         ))}
       </HeroCard>
     </Touchable>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { HeroCaption } from '../../components/hero/HeroCaption';
 import { HeroCard } from '../../components/hero/HeroCard';
 import { AppText } from '../../components/text/AppText';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -18,9 +19,7 @@ export function SetUpSalaryCard({ month }: { month: IsoMonth }) {
       <AppText variant="subtitle" color={BRAND_COLORS.onDark}>
         {t('home.setUpTitle')}
       </AppText>
-      <AppText variant="caption" color={BRAND_COLORS.onDarkSecondary}>
-        {t('home.setUpMessage')}
-      </AppText>
+      <HeroCaption>{t('home.setUpMessage')}</HeroCaption>
       <Button
         label={t('pay.setUpSalary')}
         onPress={() => navigation.navigate('SalarySettings')}

@@ -1,8 +1,7 @@
-import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkButton } from '../../components/controls/LinkButton';
 import { Section } from '../../components/layout/Section';
+import { AddRow } from '../../components/rows/AddRow';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { PAYSLIP_LINES, type PayslipLine } from '../../domain/payslip/compareLine';
 import type { SalaryBreakdown } from '../../domain/salary/SalaryBreakdown';
@@ -27,8 +26,7 @@ export function FiguresSection({ form, breakdown }: FiguresSectionProps) {
           <FigureRow key={line} line={line} form={form} breakdown={breakdown} />
         ))}
         {visibleLines.length < PAYSLIP_LINES.length && (
-          <LinkButton
-            icon={AddCircle}
+          <AddRow
             label={t('payslip.figures.showMore')}
             onPress={() => setVisibleLines(PAYSLIP_LINES)}
           />

@@ -4,9 +4,9 @@ import { Button } from '../../components/controls/Button';
 import { LinkButton } from '../../components/controls/LinkButton';
 import { Notice } from '../../components/feedback/Notice';
 import { HeroAmount } from '../../components/hero/HeroAmount';
+import { HeroCaption } from '../../components/hero/HeroCaption';
 import { HeroCard } from '../../components/hero/HeroCard';
 import { Screen } from '../../components/layout/Screen';
-import { AppText } from '../../components/text/AppText';
 import type { SalaryEstimate } from '../../domain/salary/summarizePayMonth';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOfferUndo } from '../../hooks/useOfferUndo';
@@ -14,7 +14,6 @@ import { useWrite } from '../../hooks/useWrite';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Payslip } from '../../models/Payslip';
 import { deletePayslip, savePayslip } from '../../redux/thunks/payslipThunks';
-import { BRAND_COLORS } from '../../theme/palettes';
 import { FiguresSection } from './FiguresSection';
 import { PayslipResult } from './PayslipResult';
 import { usePayslipForm } from './usePayslipForm';
@@ -57,9 +56,7 @@ export function PayslipEditor({ estimate, payslip }: PayslipEditorProps) {
       ) : (
         <HeroCard caption={t('pay.net')} hasEstimateBadge>
           <HeroAmount amount={breakdown.net} />
-          <AppText variant="caption" color={BRAND_COLORS.onDarkSecondary}>
-            {t('payslip.intro')}
-          </AppText>
+          <HeroCaption>{t('payslip.intro')}</HeroCaption>
         </HeroCard>
       )}
       {input.today < breakdown.periodEnd && input.profile.mode !== 'fixed' && (

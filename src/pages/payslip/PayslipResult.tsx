@@ -5,10 +5,10 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconTileProps } from '../../components/graphics/IconTile';
 import { HeroAmount } from '../../components/hero/HeroAmount';
+import { HeroCaption } from '../../components/hero/HeroCaption';
 import { HeroCard } from '../../components/hero/HeroCard';
 import { Section } from '../../components/layout/Section';
 import { describeFindings } from '../../components/payslip/describeFindings';
-import { RichText } from '../../components/text/RichText';
 import {
   explainPayslipDifference,
   type PayslipExplanation,
@@ -17,7 +17,6 @@ import type { SalaryEstimate } from '../../domain/salary/summarizePayMonth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Payslip } from '../../models/Payslip';
 import { SPACING } from '../../theme/metrics';
-import { BRAND_COLORS } from '../../theme/palettes';
 import { FindingCard } from './FindingCard';
 
 interface PayslipResultProps {
@@ -58,14 +57,7 @@ export function PayslipResult({ estimate: { input, breakdown }, payslip }: Paysl
         <HeroAmount amount={isNetDifferent ? Math.abs(netDifference) : payslip.net} />
         <View style={styles.netCaptions}>
           {netCaptions.map((caption) => (
-            <RichText
-              key={caption}
-              variant="caption"
-              color={BRAND_COLORS.onDarkSecondary}
-              emphasisColor={BRAND_COLORS.onDark}
-            >
-              {caption}
-            </RichText>
+            <HeroCaption key={caption}>{caption}</HeroCaption>
           ))}
         </View>
       </HeroCard>

@@ -1,5 +1,6 @@
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import { useTranslation } from 'react-i18next';
+import { toggleNumber } from '../../components/controls/toggleNumber';
 import { WeekdayPicker } from '../../components/controls/WeekdayPicker';
 import { Notice } from '../../components/feedback/Notice';
 import { Card } from '../../components/layout/Card';
@@ -9,15 +10,16 @@ import { updateReminder } from '../../redux/thunks/reminderThunks';
 
 export function ReminderDaysSection({ weekdays }: { weekdays: number[] }) {
   const { t } = useTranslation();
-  const write = useWrite();
+  const runWrite = useWrite();
+
+  function toggleWeekday(weekday: number) {
+    void runWrite(updateReminder({ weekdays: toggleNumber(weekdays, weekday) }));
+  }
 
   return (
     <Section title={t('reminders.days')}>
       <Card>
-        <WeekdayPicker
-          weekdays={weekdays}
-          onChange={(nextWeekdays) => void write(updateReminder({ weekdays: nextWeekdays }))}
-        />
+        <WeekdayPicker role="checkbox" selectedWeekdays={weekdays} onSelect={toggleWeekday} />
         {weekdays.length === 0 && (
           <Notice tone="warning" icon={InfoCircle} message={t('reminders.noDays')} />
         )}

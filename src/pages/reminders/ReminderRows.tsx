@@ -15,18 +15,20 @@ import { enableReminder, updateReminder } from '../../redux/thunks/reminderThunk
 export function ReminderRows({ reminder }: { reminder: ReminderSetting }) {
   const { t, formatTime } = useLocalization();
   const { clock } = useServices();
-  const write = useWrite();
+  const runWrite = useWrite();
   const openPicker = useDateTimePicker();
 
   function switchReminder(isOn: boolean) {
-    void write(isOn ? enableReminder(buildReminderContent(t)) : updateReminder({ enabled: false }));
+    void runWrite(
+      isOn ? enableReminder(buildReminderContent(t)) : updateReminder({ enabled: false }),
+    );
   }
 
   function pickTime() {
     openPicker(t('reminders.timePicker'), {
       mode: 'time',
       value: setTimeOfDay(clock.getNow(), reminder.time),
-      onPick: (value) => void write(updateReminder({ time: getTimeOfDay(value) })),
+      onPick: (value) => void runWrite(updateReminder({ time: getTimeOfDay(value) })),
     });
   }
 

@@ -1,6 +1,6 @@
 import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
-import Timer from 'iconsax-react-nativejs/dist/esm/Timer1';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/layout/Section';
 import { ListRow } from '../../components/rows/ListRow';
@@ -31,7 +31,7 @@ export function ReminderTipsSection() {
         />
         {openExactAlarmSettings && (
           <ListRow
-            icon={Timer}
+            icon={Timer1}
             tone="info"
             title={t('reminders.tips.late')}
             subtitle={t('reminders.tips.lateHint')}

@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { TextField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { useSheetControls } from '../../components/sheets/sheetContexts';
+import { allowEmptyText } from '../../hooks/useNumberSchemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWrite } from '../../hooks/useWrite';
 import { appSettingsSchema, MAX_SLIP_NAME_LENGTH } from '../../models/AppSettings';
@@ -11,10 +12,9 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/selectors/configurationSelectors';
 import { updateSettings } from '../../redux/thunks/settingsThunks';
 
-const optionalTextSchema = z.string().transform((text) => text.trim() || null);
 const namesSchema = z.object({
-  employeeName: optionalTextSchema.pipe(appSettingsSchema.shape.employeeName),
-  employerName: optionalTextSchema.pipe(appSettingsSchema.shape.employerName),
+  employeeName: allowEmptyText(appSettingsSchema.shape.employeeName.unwrap()),
+  employerName: allowEmptyText(appSettingsSchema.shape.employerName.unwrap()),
 });
 
 export function NamesSheet() {

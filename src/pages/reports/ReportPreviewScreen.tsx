@@ -19,7 +19,7 @@ export function ReportPreviewScreen({ route }: StaticScreenProps<ReportRequest>)
   const { subject, format } = REPORT_TYPES[type];
   const { t, formatMonthTitle, formatDateRange } = useLocalization();
   const openSheet = useOpenSheet();
-  const { report, retry } = useReport(route.params);
+  const { report, retryReport } = useReport(route.params);
   const isRendered = report.status === 'rendered';
 
   return (
@@ -49,7 +49,7 @@ export function ReportPreviewScreen({ route }: StaticScreenProps<ReportRequest>)
           title={t('reportPreview.failedTitle')}
           message={t('reportPreview.failedMessage')}
         >
-          <Button label={t('common.retry')} onPress={retry} />
+          <Button label={t('common.retry')} onPress={retryReport} />
         </EmptyState>
       )}
       {isRendered && <ReportViewer html={report.previewHtml} file={report.file} />}

@@ -77,5 +77,5 @@ export function useReport(request: ReportRequest) {
     retryCount,
   ]);
 
-  return { report, retry: () => setRetryCount(retryCount + 1) };
+  return { report, retryReport: () => setRetryCount(retryCount + 1) };
 }

@@ -1,6 +1,5 @@
-import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
 import { useTranslation } from 'react-i18next';
-import { LinkButton } from '../../components/controls/LinkButton';
+import { AddRow } from '../../components/rows/AddRow';
 import { useOpenSheet } from '../../components/sheets/sheetContexts';
 import type { Adjustment } from '../../models/Adjustment';
 import { AdjustmentSheet } from './AdjustmentSheet';
@@ -9,8 +8,7 @@ export function AddAdjustmentButton({ month, kind }: Pick<Adjustment, 'month' | 
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   return (
-    <LinkButton
-      icon={AddCircle}
+    <AddRow
       label={t(`adjustment.add.${kind}`)}
       onPress={() => openSheet(<AdjustmentSheet month={month} initialKind={kind} />)}
     />

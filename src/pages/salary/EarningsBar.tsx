@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { AppText } from '../../components/text/AppText';
+import { LegendItem } from '../../components/graphics/LegendItem';
 import type { SalaryBreakdown } from '../../domain/salary/SalaryBreakdown';
 import { ANIMATION_DURATION_MS, RADII, SPACING } from '../../theme/metrics';
 import { BRAND_COLORS } from '../../theme/palettes';
@@ -33,12 +33,12 @@ export function EarningsBar({ breakdown }: { breakdown: SalaryBreakdown }) {
       </View>
       <View style={styles.legend}>
         {segments.map(({ total, labelKey, color }) => (
-          <View key={total} style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
-            <AppText variant="caption" color={BRAND_COLORS.onDarkSecondary}>
-              {t(labelKey)}
-            </AppText>
-          </View>
+          <LegendItem
+            key={total}
+            name={t(labelKey)}
+            color={color}
+            textColor={BRAND_COLORS.onDarkSecondary}
+          />
         ))}
       </View>
     </View>
@@ -50,6 +50,4 @@ const styles = StyleSheet.create({
   bar: { height: 8, flexDirection: 'row', gap: 2, borderRadius: RADII.pill, overflow: 'hidden' },
   segment: { minWidth: 4 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 9, height: 9, borderRadius: 3 },
 });

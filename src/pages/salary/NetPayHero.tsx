@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { HeroAmount } from '../../components/hero/HeroAmount';
+import { HeroCaption } from '../../components/hero/HeroCaption';
 import { HeroCard } from '../../components/hero/HeroCard';
-import { AppText } from '../../components/text/AppText';
-import { RichText } from '../../components/text/RichText';
 import type { SalaryEstimate } from '../../domain/salary/summarizePayMonth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { SPACING } from '../../theme/metrics';
@@ -29,17 +28,11 @@ export function NetPayHero({ estimate }: { estimate: SalaryEstimate }) {
       <HeroAmount amount={breakdown.net} />
       {breakdown.gross > 0 && <EarningsBar breakdown={breakdown} />}
       <View style={styles.footer}>
-        <AppText variant="caption" color={BRAND_COLORS.onDarkSecondary}>
-          {describeDays(estimate, t)}
-        </AppText>
+        <HeroCaption>{describeDays(estimate, t)}</HeroCaption>
         {projection && (
-          <RichText
-            variant="caption"
-            color={BRAND_COLORS.onDarkSecondary}
-            emphasisColor={BRAND_COLORS.onDark}
-          >
+          <HeroCaption>
             {t('home.projection', { amount: formatMoney(projection.net, { decimals: 'never' }) })}
-          </RichText>
+          </HeroCaption>
         )}
       </View>
     </HeroCard>

@@ -8,7 +8,7 @@ import { saveAnalyticsChoice } from '../../redux/thunks/analyticsThunks';
 
 export function AnalyticsRow() {
   const { t } = useTranslation();
-  const write = useWrite();
+  const runWrite = useWrite();
   const isEnabled = useAppSelector(selectIsAnalyticsEnabled);
 
   return (
@@ -18,7 +18,7 @@ export function AnalyticsRow() {
       title={t('analytics.switch')}
       subtitle={t('analytics.hint')}
       isOn={isEnabled}
-      onChange={(isOn) => void write(saveAnalyticsChoice(isOn))}
+      onChange={(isOn) => void runWrite(saveAnalyticsChoice(isOn))}
     />
   );
 }

@@ -1,6 +1,6 @@
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
 import Moon from 'iconsax-react-nativejs/dist/esm/Moon';
-import Sun from 'iconsax-react-nativejs/dist/esm/Sun1';
+import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useWrite } from '../../hooks/useWrite';
@@ -9,7 +9,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/selectors/configurationSelectors';
 import { updateSettings } from '../../redux/thunks/settingsThunks';
 
-const APPEARANCE_ICONS = { system: Mobile, light: Sun, dark: Moon };
+const APPEARANCE_ICONS = { system: Mobile, light: Sun1, dark: Moon };
 
 export function AppearanceSheet() {
   const { t } = useTranslation();

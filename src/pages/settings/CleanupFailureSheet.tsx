@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useCloseWithToast } from '../../components/backup/useCloseWithToast';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
 import { showToast } from '../../components/feedback/showToast';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useSheetControls } from '../../components/sheets/sheetContexts';
+import { useCloseWithToast } from '../../components/sheets/useCloseWithToast';
 import { AppText } from '../../components/text/AppText';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useAppDispatch } from '../../redux/hooks';

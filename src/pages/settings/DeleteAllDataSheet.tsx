@@ -3,13 +3,14 @@ import DocumentDownload from 'iconsax-react-nativejs/dist/esm/DocumentDownload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RestartNotice } from '../../components/backup/RestartNotice';
-import { useCloseWithToast } from '../../components/backup/useCloseWithToast';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
 import { LinkButton } from '../../components/controls/LinkButton';
 import { TextField } from '../../components/fields/TextField';
+import { CancelButton } from '../../components/sheets/CancelButton';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useOpenSheet, useSheetControls } from '../../components/sheets/sheetContexts';
+import { useCloseWithToast } from '../../components/sheets/useCloseWithToast';
 import { AppText } from '../../components/text/AppText';
 import { DELETION_KEYWORD, isDeletionConfirmed } from '../../domain/backup/isDeletionConfirmed';
 import { suggestSettings } from '../../domain/settings/suggestSettings';
@@ -54,11 +55,7 @@ export function DeleteAllDataSheet() {
       onDismissRequest={isRunning ? () => undefined : undefined}
       footer={
         <ButtonRow
-          secondary={
-            !isRunning && (
-              <Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />
-            )
-          }
+          secondary={!isRunning && <CancelButton />}
           primary={
             <Button
               variant="danger"

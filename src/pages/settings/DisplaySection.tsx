@@ -1,5 +1,5 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
-import Coin from 'iconsax-react-nativejs/dist/esm/Coin1';
+import Coin1 from 'iconsax-react-nativejs/dist/esm/Coin1';
 import Global from 'iconsax-react-nativejs/dist/esm/Global';
 import Moon from 'iconsax-react-nativejs/dist/esm/Moon';
 import { Section } from '../../components/layout/Section';
@@ -33,7 +33,7 @@ export function DisplaySection() {
           onPress={() => openSheet(<LanguageSheet />)}
         />
         <ListRow
-          icon={Coin}
+          icon={Coin1}
           tone="violet"
           title={t('settings.currency')}
           value={currency}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Category from 'iconsax-react-nativejs/dist/esm/Category';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
-import Wallet from 'iconsax-react-nativejs/dist/esm/Wallet2';
+import Wallet2 from 'iconsax-react-nativejs/dist/esm/Wallet2';
 import { ListRow } from '../../components/rows/ListRow';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { findGoverningRevision } from '../../domain/revisions/findGoverningRevision';
@@ -27,7 +27,7 @@ export function FeatureRows() {
   return (
     <RowGroup>
       <ListRow
-        icon={Wallet}
+        icon={Wallet2}
         title={t('settings.salarySettings')}
         value={revision ? t(`payrollMode.${revision.profile.mode}`) : t('common.notSet')}
         onPress={() => navigation.navigate('SalarySettings')}

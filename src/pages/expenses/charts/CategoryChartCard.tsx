@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { deriveCategoryColors } from '../../../components/categories/deriveCategoryColors';
 import { LinkButton } from '../../../components/controls/LinkButton';
+import { LegendDot } from '../../../components/graphics/LegendDot';
 import { Card } from '../../../components/layout/Card';
 import { sumBy } from '../../../domain/collections/sumBy';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { CategoryDonut, type CategoryChartProps } from './CategoryDonut';
 import { formatShare } from './formatShare';
-import { LegendDot } from './LegendDot';
 import { LegendRow } from './LegendRow';
 
 /** If there are more categories, the last row stands for the smallest ones. */

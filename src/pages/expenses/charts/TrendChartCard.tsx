@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
+import { LegendItem } from '../../../components/graphics/LegendItem';
 import { Card } from '../../../components/layout/Card';
 import { Divider } from '../../../components/layout/Divider';
 import { AppText } from '../../../components/text/AppText';
@@ -12,15 +13,10 @@ import { changeExpenseMonth } from '../../../redux/thunks/expenseThunks';
 import { SPACING } from '../../../theme/metrics';
 import { BRAND_COLORS } from '../../../theme/palettes';
 import { MonthSummary } from '../MonthSummary';
-import { LegendDot } from './LegendDot';
 import { TrendColumn } from './TrendColumn';
 
 interface TrendChartCardProps {
   /** Of the month whose expenses are listed, which is the chart's last month. */
-  listedBalance: MonthBalance;
-}
-
-interface TrendChartCardProps {
   listedBalance: MonthBalance;
   selectedMonth: IsoMonth;
   onSelectMonth: (month: IsoMonth) => void;
@@ -47,8 +43,8 @@ export function TrendChartCard({
           {t('expenseCharts.trendTitle')}
         </AppText>
         <View style={styles.legend}>
-          <SeriesName color={BRAND_COLORS.incomeBar} name={t('monthBalance.income')} />
-          <SeriesName color={BRAND_COLORS.accent} name={t('expenses.title')} />
+          <LegendItem color={BRAND_COLORS.incomeBar} name={t('monthBalance.income')} />
+          <LegendItem color={BRAND_COLORS.accent} name={t('expenses.title')} />
         </View>
       </View>
       <View role="radiogroup" aria-label={t('expenseCharts.trendSummary')} style={styles.columns}>
@@ -75,22 +71,10 @@ export function TrendChartCard({
   );
 }
 
-function SeriesName({ color, name }: { color: string; name: string }) {
-  return (
-    <View style={styles.series}>
-      <LegendDot color={color} />
-      <AppText variant="caption" isSecondary>
-        {name}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.gap },
   title: { flexGrow: 1, maxWidth: '100%' },
   legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap },
-  series: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   // The negative margin keeps each column 44 points wide on a 320-point screen.
   columns: { flexDirection: 'row', marginHorizontal: -SPACING.tight },
 });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { Button } from '../../../components/controls/Button';
 import { ButtonRow } from '../../../components/controls/ButtonRow';
 import { AmountField } from '../../../components/fields/AmountField';
+import { NoteField } from '../../../components/fields/NoteField';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useSheetControls } from '../../../components/sheets/sheetContexts';
 import { allowEmptyText, useNumberSchemas } from '../../../hooks/useNumberSchemas';
@@ -12,7 +13,6 @@ import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { noteSchema, type IsoMonth } from '../../../models/fieldSchemas';
 import type { IncomeEntry } from '../../../models/IncomeEntry';
 import { deleteIncomeEntry, saveIncomeEntry } from '../../../redux/thunks/incomeThunks';
-import { NoteField } from '../NoteField';
 
 interface IncomeEntrySheetProps {
   month: IsoMonth;

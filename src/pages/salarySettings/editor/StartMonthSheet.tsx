@@ -6,6 +6,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { MonthPickerSheet } from '../../../components/months/MonthPickerSheet';
 import { RadioRow } from '../../../components/rows/RadioRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { CancelButton } from '../../../components/sheets/CancelButton';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useOpenSheet, useSheetControls } from '../../../components/sheets/sheetContexts';
 import { shiftMonth } from '../../../domain/dates/isoMonths';
@@ -69,7 +70,7 @@ export function StartMonthSheet({ target, onSave }: StartMonthSheetProps) {
       title={t('startMonth.title')}
       footer={
         <ButtonRow
-          secondary={<Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />}
+          secondary={<CancelButton />}
           primary={
             <Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />
           }

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
+import { toggleNumber } from '../../../components/controls/toggleNumber';
+import { WeekdayPicker } from '../../../components/controls/WeekdayPicker';
 import { Notice } from '../../../components/feedback/Notice';
 import { Field } from '../../../components/fields/Field';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { listWeekdays } from '../../../domain/dates/isoDates';
 import { calculateFullMonth } from '../../../domain/revisions/payExamples';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { MAX_ALTERNATE_OFF_COUNT } from '../../../models/SalaryProfile';
@@ -14,16 +15,9 @@ import type { EmployerRulesFieldsProps } from './useEmployerRulesForm';
 const OCCURRENCES = [1, 2, 3, 4, 5] as const;
 
 function AlternateOffFields({ form, exampleInput }: EmployerRulesFieldsProps) {
-  const { t, firstWeekday, formatWeekday, formatMonth } = useLocalization();
+  const { t, formatMonth } = useLocalization();
   const { occurrences } = form.values;
   const occurrencesError = form.getError('occurrences');
-
-  function toggleOccurrence(occurrence: number) {
-    const nextOccurrences = occurrences.includes(occurrence)
-      ? occurrences.filter((selected) => selected !== occurrence)
-      : [...occurrences, occurrence].sort((first, second) => first - second);
-    form.setValue('occurrences', nextOccurrences);
-  }
 
   return (
     <FieldGroup>
@@ -31,19 +25,12 @@ function AlternateOffFields({ form, exampleInput }: EmployerRulesFieldsProps) {
         label={t('employerRules.alternateWeekday')}
         hint={t('employerRules.alternateWeekdayHint')}
       >
-        <View style={styles.chips}>
-          {listWeekdays(firstWeekday).map((weekday) => (
-            <Chip
-              key={weekday}
-              role="radio"
-              text={formatWeekday(weekday, 'short')}
-              label={formatWeekday(weekday, 'long')}
-              isSelected={weekday === form.values.weekday}
-              isDisabled={exampleInput.profile.weeklyOffs.includes(weekday)}
-              onPress={() => form.setValue('weekday', weekday)}
-            />
-          ))}
-        </View>
+        <WeekdayPicker
+          role="radio"
+          selectedWeekdays={[form.values.weekday]}
+          disabledWeekdays={exampleInput.profile.weeklyOffs}
+          onSelect={(weekday) => form.setValue('weekday', weekday)}
+        />
       </Field>
       <Field
         label={t('employerRules.occurrences')}
@@ -58,7 +45,7 @@ function AlternateOffFields({ form, exampleInput }: EmployerRulesFieldsProps) {
               text={t(`employerRules.occurrenceNames.${occurrence}`)}
               label={t(`employerRules.occurrenceNames.${occurrence}`)}
               isSelected={occurrences.includes(occurrence)}
-              onPress={() => toggleOccurrence(occurrence)}
+              onPress={() => form.setValue('occurrences', toggleNumber(occurrences, occurrence))}
             />
           ))}
         </View>

@@ -1,17 +1,15 @@
-import { StyleSheet } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
 import { PAYROLL_MODE_ICONS } from '../../../components/payProfile/PayrollModeSection';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { useOpenSheet } from '../../../components/sheets/sheetContexts';
-import { AppText } from '../../../components/text/AppText';
+import { Footnote } from '../../../components/text/Footnote';
 import { findRevisionInForce } from '../../../domain/salary/findRevisionInForce';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectRevisions } from '../../../redux/selectors/configurationSelectors';
 import { selectCurrentMonth } from '../../../redux/selectors/payMonthSelectors';
 import { selectRevisionSpans } from '../../../redux/selectors/revisionSelectors';
-import { SPACING } from '../../../theme/metrics';
 import { describeRate, describeSpan } from '../describeRevision';
 import { NoProfileState } from '../NoProfileState';
 import { RevisionSheet } from './RevisionSheet';
@@ -47,13 +45,7 @@ export function PayHistoryScreen() {
           />
         ))}
       </RowGroup>
-      <AppText variant="caption" isSecondary style={styles.footnote}>
-        {t('payHistory.footnote')}
-      </AppText>
+      <Footnote>{t('payHistory.footnote')}</Footnote>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: SPACING.card },
-});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarEdit from 'iconsax-react-nativejs/dist/esm/CalendarEdit';
-import Edit from 'iconsax-react-nativejs/dist/esm/Edit2';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../components/rows/ListRow';
@@ -44,7 +44,7 @@ export function RevisionSheet({ span }: { span: RevisionSpan }) {
       <FullMonthNetNotice exampleInput={exampleInput} />
       {span.previous && <ChangedTerms before={span.previous} after={span.revision} />}
       <RowGroup isPlain>
-        <ListRow icon={Edit} title={t('payHistory.correct')} onPress={openCorrection} />
+        <ListRow icon={Edit2} title={t('payHistory.correct')} onPress={openCorrection} />
         <ListRow
           icon={CalendarEdit}
           tone="info"

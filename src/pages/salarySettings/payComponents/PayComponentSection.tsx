@@ -1,16 +1,13 @@
-import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { LinkButton } from '../../../components/controls/LinkButton';
 import { showToast } from '../../../components/feedback/showToast';
 import { Section } from '../../../components/layout/Section';
+import { AddRow } from '../../../components/rows/AddRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { useOpenSheet } from '../../../components/sheets/sheetContexts';
 import { createPayComponent, upsertComponents } from '../../../domain/revisions/payComponents';
 import type { PayComponent, PayItemKind } from '../../../models/PayComponent';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectRevisions } from '../../../redux/selectors/configurationSelectors';
-import { SIZES } from '../../../theme/metrics';
 import type { SalarySettingsFieldsProps } from '../useSalarySettingsForm';
 import { PayComponentRow } from './PayComponentRow';
 import { PayComponentSheet } from './PayComponentSheet';
@@ -63,17 +60,11 @@ export function PayComponentSection({ kind, form, exampleInput }: PayComponentSe
             onPress={() => openComponentSheet(component, () => deleteComponent(component))}
           />
         ))}
-        <LinkButton
-          icon={AddCircle}
+        <AddRow
           label={t(`payComponents.${kind}.add`)}
           onPress={() => openComponentSheet(createPayComponent(kind, [...revisions, exampleInput]))}
-          style={styles.addButton}
         />
       </RowGroup>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  addButton: { minHeight: SIZES.control },
-});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextField, type TextFieldProps } from '../../components/fields/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 import { MAX_NOTE_LENGTH } from '../../models/fieldSchemas';
 
 export function NoteField(props: Omit<TextFieldProps, 'label'>) {

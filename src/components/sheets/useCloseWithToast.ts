@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { showToast } from '../feedback/showToast';
-import { useSheetControls } from '../sheets/sheetContexts';
+import { useSheetControls } from './sheetContexts';
 
 /**
  * Returns a function that closes the sheet and shows `message`. It waits for the next render, so
