@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listAllowedStatuses } from '../../domain/attendance/futureDateRule';
 import { ATTENDANCE_STATUSES, type AttendanceStatus } from '../../models/AttendanceDay';
-import { RADII, SPACING } from '../../theme/metrics';
+import { RADII } from '../../theme/metrics';
 import { STATUS_TONES } from '../../theme/statusTones';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Touchable } from '../controls/Touchable';
@@ -66,7 +66,7 @@ export function StatusPicker({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.tight },
+  row: { flexDirection: 'row', gap: 6 },
   tile: {
     flex: 1,
     minHeight: 72,

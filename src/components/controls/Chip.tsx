@@ -11,11 +11,13 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   isDisabled?: boolean;
+  /** Smaller text, for a crowded row. */
+  isCompact?: boolean;
   onPress: () => void;
 }
 
 /** One of several equally wide choices in a row. */
-export function Chip({ role, text, label, isSelected, isDisabled, onPress }: ChipProps) {
+export function Chip({ role, text, label, isSelected, isDisabled, isCompact, onPress }: ChipProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -28,7 +30,7 @@ export function Chip({ role, text, label, isSelected, isDisabled, onPress }: Chi
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
       <FittedText
-        variant="captionStrong"
+        variant={isCompact ? 'label' : 'captionStrong'}
         color={isSelected ? colors.surface : colors.textSecondary}
         isCentered
       >

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { listWeekdays } from '../../domain/dates/isoDates';
+import { useHasMinWidth } from '../../hooks/useHasMinWidth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { Chip } from './Chip';
 
@@ -17,6 +18,7 @@ export function WeekdayPicker({
   onSelect,
 }: WeekdayPickerProps) {
   const { firstWeekday, formatWeekday } = useLocalization();
+  const isCompact = !useHasMinWidth('regular');
 
   return (
     <View style={styles.row}>
@@ -28,6 +30,7 @@ export function WeekdayPicker({
           label={formatWeekday(weekday, 'long')}
           isSelected={selectedWeekdays.includes(weekday)}
           isDisabled={disabledWeekdays?.includes(weekday)}
+          isCompact={isCompact}
           onPress={() => onSelect(weekday)}
         />
       ))}

@@ -24,12 +24,12 @@ export function EmptyState({ icon, tone = 'accent', title, message, children }: 
   return (
     <View style={styles.container}>
       <View style={[styles.ring, { borderColor: `${hue}73` }]}>
-        <IconTile icon={icon} tone={{ foreground, tint: `${hue}33` }} size={92} />
+        <IconTile icon={icon} tone={{ foreground, tint: `${hue}33` }} size={84} />
       </View>
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
       </AppText>
-      <AppText isSecondary isCentered>
+      <AppText isSecondary isCentered style={styles.message}>
         {message}
       </AppText>
       <View style={styles.actions}>{children}</View>
@@ -47,11 +47,12 @@ const styles = StyleSheet.create({
   },
   ring: {
     marginBottom: SPACING.gap,
-    padding: 26,
+    padding: 20,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderStyle: 'dashed',
     transform: [{ rotate: '-6deg' }],
   },
+  message: { maxWidth: 280 },
   actions: { minWidth: 224, maxWidth: '100%', gap: 4, marginTop: SPACING.card },
 });

@@ -6,10 +6,10 @@ import { selectLoadError } from '../../redux/selectors/configurationSelectors';
 import { loadRecords } from '../../redux/thunks/loadRecords';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../controls/Button';
-import { Card } from '../layout/Card';
 import { EmptyState } from './EmptyState';
+import { SkeletonCard } from './SkeletonCard';
 
-const SKELETON_HEIGHTS = [156, 220, 96];
+const SKELETON_ROW_COUNTS = [2, 4, 1];
 
 /** Takes the place of records that are not loaded: a skeleton, or the failure with Retry. */
 export function RecordsPlaceholder() {
@@ -31,13 +31,13 @@ export function RecordsPlaceholder() {
   }
   return (
     <View accessible role="progressbar" aria-label={t('feedback.loading')} style={styles.skeleton}>
-      {SKELETON_HEIGHTS.map((height) => (
-        <Card key={height} style={{ height }} />
+      {SKELETON_ROW_COUNTS.map((rowCount) => (
+        <SkeletonCard key={rowCount} rowCount={rowCount} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: SPACING.gap, opacity: 0.6 },
+  skeleton: { gap: SPACING.gap },
 });

@@ -29,7 +29,7 @@ function ToastView({ type, message, action }: ToastContent) {
   }
 
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, type === 'error' && styles.errorToast]}>
       <ToastIcon variant="Bold" size={20} color={color} />
       <AppText variant="captionStrong" color={BRAND_COLORS.onDark} style={styles.message}>
         {message}
@@ -57,12 +57,13 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastView {...props} />,
 };
 
+/** Toasts stay clear of the header's controls, the tab bar and a screen's main button. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.gap}
+      topOffset={insets.top + SIZES.touchTarget + 2 * SPACING.gap}
       bottomOffset={insets.bottom + SIZES.tabBar + 2 * SPACING.gap}
     />
   );
@@ -81,6 +82,7 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.tabBar,
     boxShadow: '0 8px 24px rgba(12, 10, 9, 0.28)',
   },
+  errorToast: { backgroundColor: colors.errorToast },
   message: { flex: 1, paddingVertical: SPACING.gap },
   action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
 }));

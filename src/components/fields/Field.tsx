@@ -22,7 +22,7 @@ export function Field({
   return (
     <View style={styles.field}>
       <View style={[styles.labelRow, styles.inset]}>
-        <AppText variant="captionStrong" isSecondary style={styles.label}>
+        <AppText variant="captionStrong" style={styles.label}>
           {label}
         </AppText>
         {counter !== undefined && (

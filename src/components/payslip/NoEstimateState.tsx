@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
-import Wallet3 from 'iconsax-react-nativejs/dist/esm/Wallet3';
+import Wallet2 from 'iconsax-react-nativejs/dist/esm/Wallet2';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../redux/hooks';
 import { selectRevisions } from '../../redux/selectors/configurationSelectors';
@@ -16,7 +16,7 @@ export function NoEstimateState() {
   if (!hasProfile) {
     return (
       <EmptyState
-        icon={Wallet3}
+        icon={Wallet2}
         title={t('salary.notSetUpTitle')}
         message={t('salary.notSetUpMessage')}
       >

@@ -29,19 +29,27 @@ export function RowContent({
   figure,
   children,
 }: PropsWithChildren<RowContentProps>) {
+  // Beside a figure, a formula or a note would wrap in a narrow column.
+  const isSubtitleFullWidth = figure !== undefined && !children;
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="caption" isSecondary style={isSubtitleFullWidth && styles.fullWidth}>
+      {subtitle}
+    </AppText>
+  );
+
   return (
     <View style={styles.row}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && (
+        <View style={!children && styles.topAligned}>
+          <IconTile icon={icon} tone={tone} />
+        </View>
+      )}
       <View style={styles.texts}>
         <View style={[styles.titles, figure !== undefined && styles.titlesBesideFigure]}>
           <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" isSecondary>
-              {subtitle}
-            </AppText>
-          )}
+          {!isSubtitleFullWidth && subtitleText}
         </View>
         {value !== undefined && (
           <AppText variant="caption" isSecondary style={styles.value}>
@@ -53,6 +61,7 @@ export function RowContent({
             {figure}
           </AppText>
         )}
+        {isSubtitleFullWidth && subtitleText}
       </View>
       {children}
     </View>
@@ -79,4 +88,6 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, maxWidth: '100%' },
   titlesBesideFigure: { width: 110 },
   value: { flexShrink: 1 },
+  fullWidth: { width: '100%' },
+  topAligned: { alignSelf: 'flex-start' },
 });

@@ -40,7 +40,7 @@ export function StatusCounts({ counts }: { counts: DayCounts }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.tight },
+  row: { flexDirection: 'row', gap: 6 },
   tile: {
     flex: 1,
     paddingHorizontal: 4,

@@ -82,6 +82,6 @@ function OtherIncomeFigure({ balance }: MonthSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 2, marginVertical: -4 },
+  summary: { gap: SPACING.tight, marginVertical: -2 },
   row: { flexDirection: 'row', gap: SPACING.card },
 });

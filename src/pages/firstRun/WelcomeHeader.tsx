@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingTop: SPACING.gutter,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: 340 },
 });

@@ -1,24 +1,29 @@
 import { Touchable } from '../../components/controls/Touchable';
 import { IconTile, type IconTileProps } from '../../components/graphics/IconTile';
+import { getRowLabel } from '../../components/rows/RowContent';
 import { AppText } from '../../components/text/AppText';
+import { FittedText } from '../../components/text/FittedText';
 import { defineStyles } from '../../theme/defineStyles';
 import { RADII } from '../../theme/metrics';
 
-interface FigureTileProps extends Pick<IconTileProps, 'icon' | 'tone'> {
+export interface FigureTileProps extends Pick<IconTileProps, 'icon' | 'tone'> {
   figure: string;
   caption: string;
   onPress: () => void;
 }
 
-/** At least as wide as its text, so a long figure or caption wraps the row and never breaks. */
 export function FigureTile({ icon, tone, figure, caption, onPress }: FigureTileProps) {
   const styles = useStyles();
   return (
-    <Touchable label={`${caption}, ${figure}`} onPress={onPress} style={styles.tile}>
+    <Touchable
+      label={getRowLabel({ title: caption, figure })}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <IconTile icon={icon} tone={tone} />
-      <AppText variant="heading" style={styles.figure}>
+      <FittedText variant="heading" style={styles.figure}>
         {figure}
-      </AppText>
+      </FittedText>
       <AppText variant="caption" isSecondary style={styles.caption}>
         {caption}
       </AppText>
@@ -28,12 +33,10 @@ export function FigureTile({ icon, tone, figure, caption, onPress }: FigureTileP
 
 const useStyles = defineStyles((colors) => ({
   tile: {
-    flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
+    flex: 1,
     paddingVertical: 14,
     paddingStart: 14,
-    paddingEnd: 4,
+    paddingEnd: 6,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
-import Receipt21 from 'iconsax-react-nativejs/dist/esm/Receipt21';
+import Receipt1 from 'iconsax-react-nativejs/dist/esm/Receipt1';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
-import { StyleSheet, View } from 'react-native';
 import { getMonthOfDate } from '../../domain/dates/isoMonths';
 import type { PayMonth } from '../../domain/salary/summarizePayMonth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { MinorUnits } from '../../models/fieldSchemas';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPayCycleStartDay, selectToday } from '../../redux/selectors/payMonthSelectors';
-import { SPACING } from '../../theme/metrics';
-import { FigureTile } from './FigureTile';
+import { FigureGroup } from './FigureGroup';
 import { useCurrentMonthLinks } from './useCurrentMonthLinks';
 
 interface MonthFiguresProps {
@@ -37,26 +35,24 @@ export function MonthFigures({ payMonth: { counts, estimate }, expenseTotal }: M
     : t('home.expenses');
 
   return (
-    <View style={styles.row}>
-      <FigureTile
-        icon={CalendarTick}
-        tone="success"
-        figure={formatNumber(counts.presentDayCount)}
-        caption={t('home.daysPresent')}
-        onPress={() => openCalendar()}
-      />
-      <FigureTile icon={Timer1} tone="accent" {...overtimeTexts} onPress={openSalary} />
-      <FigureTile
-        icon={Receipt21}
-        tone="info"
-        figure={formatMoney(expenseTotal, { decimals: 'never' })}
-        caption={expenseCaption}
-        onPress={() => navigation.navigate('Expenses')}
-      />
-    </View>
+    <FigureGroup
+      items={[
+        {
+          icon: CalendarTick,
+          tone: 'success',
+          figure: formatNumber(counts.presentDayCount),
+          caption: t('home.daysPresent'),
+          onPress: () => openCalendar(),
+        },
+        { icon: Timer1, tone: 'accent', ...overtimeTexts, onPress: openSalary },
+        {
+          icon: Receipt1,
+          tone: 'info',
+          figure: formatMoney(expenseTotal, { decimals: 'never' }),
+          caption: expenseCaption,
+          onPress: () => navigation.navigate('Expenses'),
+        },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: SPACING.gap },
-});

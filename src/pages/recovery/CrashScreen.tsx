@@ -1,5 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
-import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -27,7 +27,12 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }) {
   return (
     <ScreenBackground>
       <ScreenBody>
-        <EmptyState icon={Danger} title={t('crash.title')} message={t('crash.message')}>
+        <EmptyState
+          icon={Warning2}
+          tone="danger"
+          title={t('crash.title')}
+          message={t('crash.message')}
+        >
           <Button label={t('crash.retry')} onPress={restartScreens} />
         </EmptyState>
       </ScreenBody>

@@ -1,4 +1,4 @@
-import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { useTranslation } from 'react-i18next';
 import { toggleNumber } from '../../components/controls/toggleNumber';
 import { WeekdayPicker } from '../../components/controls/WeekdayPicker';
@@ -21,7 +21,7 @@ export function ReminderDaysSection({ weekdays }: { weekdays: number[] }) {
       <Card>
         <WeekdayPicker role="checkbox" selectedWeekdays={weekdays} onSelect={toggleWeekday} />
         {weekdays.length === 0 && (
-          <Notice tone="warning" icon={InfoCircle} message={t('reminders.noDays')} />
+          <Notice tone="warning" icon={Warning2} message={t('reminders.noDays')} />
         )}
       </Card>
     </Section>

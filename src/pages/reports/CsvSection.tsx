@@ -4,6 +4,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { IconTile } from '../../components/graphics/IconTile';
 import { Section } from '../../components/layout/Section';
 import { FittedText } from '../../components/text/FittedText';
+import { useHasMinWidth } from '../../hooks/useHasMinWidth';
 import { REPORT_TYPES, type ReportType } from '../../models/ReportRequest';
 import { defineStyles } from '../../theme/defineStyles';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -14,6 +15,7 @@ const CSV_TYPES = ['salaryCsv', 'attendanceCsv', 'expenseCsv'] as const;
 export function CsvSection({ onSelect }: { onSelect: (type: ReportType) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const textVariant = useHasMinWidth('regular') ? 'bodyStrong' : 'captionStrong';
   return (
     <Section title={t('reports.csv')}>
       <View style={styles.tiles}>
@@ -27,7 +29,7 @@ export function CsvSection({ onSelect }: { onSelect: (type: ReportType) => void 
               style={styles.tile}
             >
               <IconTile {...SUBJECT_ICONS[subject]} />
-              <FittedText variant="bodyStrong" isCentered>
+              <FittedText variant={textVariant} isCentered>
                 {t(`reports.subjects.${subject}`)}
               </FittedText>
             </Touchable>

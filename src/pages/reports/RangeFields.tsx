@@ -1,4 +1,4 @@
-import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
@@ -34,11 +34,7 @@ export function RangeFields({ range, onChange }: RangeFieldsProps) {
         onChange={(end) => onChange({ ...range, end })}
       />
       {pdfError && !csvError && (
-        <Notice
-          tone="warning"
-          icon={InfoCircle}
-          message={describeReportError(pdfError, t).message}
-        />
+        <Notice tone="warning" icon={Warning2} message={describeReportError(pdfError, t).message} />
       )}
     </View>
   );

@@ -37,7 +37,7 @@ const useStyles = defineStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.tight,
     paddingHorizontal: SPACING.card,
-    paddingVertical: 4,
+    paddingVertical: SPACING.tight,
     borderRadius: RADII.control,
     backgroundColor: colors.tones.accent.tint,
   },

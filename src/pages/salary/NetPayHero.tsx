@@ -29,7 +29,7 @@ export function NetPayHero({ estimate }: { estimate: SalaryEstimate }) {
       {breakdown.gross > 0 && <EarningsBar breakdown={breakdown} />}
       <View style={styles.footer}>
         <HeroCaption>{describeDays(estimate, t)}</HeroCaption>
-        {projection && (
+        {isAccruing && (
           <HeroCaption>
             {t('home.projection', { amount: formatMoney(projection.net, { decimals: 'never' }) })}
           </HeroCaption>

@@ -1,11 +1,11 @@
 import type { Icon } from 'iconsax-react-nativejs';
+import Bank from 'iconsax-react-nativejs/dist/esm/Bank';
+import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
 import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
-import Coffee from 'iconsax-react-nativejs/dist/esm/Coffee';
 import Health from 'iconsax-react-nativejs/dist/esm/Health';
-import PercentageCircle from 'iconsax-react-nativejs/dist/esm/PercentageCircle';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import TrendUp from 'iconsax-react-nativejs/dist/esm/TrendUp';
-import Wallet3 from 'iconsax-react-nativejs/dist/esm/Wallet3';
+import Wallet2 from 'iconsax-react-nativejs/dist/esm/Wallet2';
 import { scaleAmount } from '../../domain/money/scaleAmount';
 import type { SalaryEstimate } from '../../domain/salary/summarizePayMonth';
 import type { Localization } from '../../i18n/createLocalization';
@@ -37,7 +37,7 @@ const describeBasic: RuleDescriber = ({ input, breakdown }, { t, formatMoney }) 
     divisor,
   });
   return {
-    icon: Wallet3,
+    icon: Wallet2,
     tone: 'accent',
     title: t('estimateGuide.basic.title'),
     sentences: [sentence],
@@ -63,7 +63,12 @@ const describeOffDays: RuleDescriber = ({ input: { profile }, breakdown }, { t }
     t('estimateGuide.offDays.count', { count: breakdown.offDayCount }),
     t(`estimateGuide.offDays.${profile.offDayWorkPolicy}`),
   ];
-  return { icon: Coffee, tone: 'violet', title: t('estimateGuide.offDays.title'), sentences };
+  return {
+    icon: CalendarRemove,
+    tone: 'neutral',
+    title: t('estimateGuide.offDays.title'),
+    sentences,
+  };
 };
 
 const describeOvertime: RuleDescriber = ({ input }, { t, formatMoney }) => {
@@ -75,7 +80,7 @@ const describeOvertime: RuleDescriber = ({ input }, { t, formatMoney }) => {
     offDayRate !== null &&
       t('estimateGuide.overtime.offDayRate', { rate: formatMoney(offDayRate, SHORT_FORMAT) }),
   ];
-  return { icon: Timer1, tone: 'warning', title: t('pay.overtime'), sentences };
+  return { icon: Timer1, tone: 'accent', title: t('pay.overtime'), sentences };
 };
 
 const describePf: RuleDescriber = ({ input: { profile, components } }, { t, formatMoney }) => {
@@ -90,7 +95,7 @@ const describePf: RuleDescriber = ({ input: { profile, components } }, { t, form
       t('estimateGuide.pf.ceiling', { amount: formatMoney(ceiling, SHORT_FORMAT) }),
     profile.contributionRoundingEnabled && t('estimateGuide.pf.rounded'),
   ];
-  return { icon: PercentageCircle, tone: 'info', title: t('pay.pf'), sentences };
+  return { icon: Bank, tone: 'info', title: t('pay.pf'), sentences };
 };
 
 const describeEsic: RuleDescriber = ({ input: { profile } }, { t, formatMoney }) => {

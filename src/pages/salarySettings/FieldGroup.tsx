@@ -8,5 +8,5 @@ export function FieldGroup({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACING.gap, paddingTop: 4, paddingBottom: 14 },
+  group: { gap: SPACING.card, paddingTop: 4, paddingBottom: 14 },
 });

@@ -1,4 +1,4 @@
-import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
+import Coffee from 'iconsax-react-nativejs/dist/esm/Coffee';
 import { View } from 'react-native';
 import { BasicPayCard } from '../../components/payProfile/BasicPayCard';
 import { DayWorthNotice } from '../../components/payProfile/DayWorthNotice';
@@ -49,7 +49,7 @@ export function SalarySettingsForm({ target, initialSection }: SalarySettingsFor
       <View onLayout={(event) => scrollIfPending('leave', event)}>
         <RowGroup>
           <SwitchRow
-            icon={CalendarTick}
+            icon={Coffee}
             tone="violet"
             title={t('salarySettings.paidLeave')}
             subtitle={t(paidLeave ? 'salarySettings.paidLeaveOn' : 'salarySettings.paidLeaveOff')}

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import Calculator from 'iconsax-react-nativejs/dist/esm/Calculator';
-import Chart from 'iconsax-react-nativejs/dist/esm/Chart';
+import ChartSquare from 'iconsax-react-nativejs/dist/esm/ChartSquare';
 import Code from 'iconsax-react-nativejs/dist/esm/Code';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
@@ -66,7 +66,7 @@ export function AboutScreen() {
             subtitle={t('about.stored')}
           />
           <ListRow
-            icon={Chart}
+            icon={ChartSquare}
             tone="success"
             title={t('about.sentTitle')}
             subtitle={t('about.sent')}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CategorySheet } from '../../../components/categories/CategorySheet';
@@ -42,7 +42,7 @@ export function CategoryPicker({
           {t('expenseForm.category')}
         </AppText>
         <LinkButton
-          icon={Add}
+          icon={AddCircle}
           label={t('categories.new')}
           onPress={() => openSheet(<CategorySheet onSaved={onChange} />)}
           style={styles.newButton}
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     marginBottom: -SPACING.tight,
   },
-  newButton: { flexShrink: 1, gap: 2 },
+  newButton: { flexShrink: 1, gap: 6 },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

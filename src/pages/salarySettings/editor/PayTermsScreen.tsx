@@ -1,4 +1,5 @@
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layout/Screen';
@@ -35,7 +36,7 @@ export function PayTermsScreen({
       {target.isCorrection && (
         <Notice
           tone="warning"
-          icon={InfoCircle}
+          icon={Warning2}
           message={describeAffectedMonths(target, localization)}
         />
       )}

@@ -1,4 +1,5 @@
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import * as z from 'zod';
 import { Button } from '../../../components/controls/Button';
 import { ButtonRow } from '../../../components/controls/ButtonRow';
@@ -103,7 +104,7 @@ export function StartMonthSheet({ target, onSave }: StartMonthSheetProps) {
       {startMonth !== null && startMonth < currentMonth && (
         <Notice
           tone="warning"
-          icon={InfoCircle}
+          icon={Warning2}
           message={t('startMonth.pastMonths', { month: formatMonth(startMonth) })}
         />
       )}

@@ -1,5 +1,5 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
-import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
@@ -53,7 +53,7 @@ export function PayCycleSheet({ exampleMonth }: { exampleMonth: IsoMonth }) {
         />
       }
     >
-      <Notice tone="warning" icon={InfoCircle} message={t('payCycle.warning')} />
+      <Notice tone="warning" icon={Warning2} message={t('payCycle.warning')} />
       <View role="radiogroup" aria-label={t('payCycle.question')} style={styles.grid}>
         {START_DAYS.map((day) => (
           <View key={day} style={styles.cell}>

@@ -1,4 +1,4 @@
-import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { Notice } from '../../../components/feedback/Notice';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { RevisionSpan } from '../../../domain/revisions/getRevisionSpan';
@@ -39,7 +39,7 @@ export function DeleteRevisionSheet({ span }: { span: RevisionSpan }) {
       {(previous ?? next) && (
         <Notice
           tone="warning"
-          icon={InfoCircle}
+          icon={Warning2}
           message={describeAffectedMonths(span, localization)}
         />
       )}
