@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { use, useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { FittedTextGroup } from '../components/text/FittedTextGroup';
 import { defineStyles } from '../theme/defineStyles';
 import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
@@ -39,14 +40,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           onLayout={(event) => setTabWidth(event.nativeEvent.layout.width / state.routes.length)}
         >
           <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
-          {state.routes.map((route, index) => (
-            <TabButton
-              key={route.key}
-              name={route.name as TabName}
-              isSelected={index === state.index}
-              onSelect={selectTab}
-            />
-          ))}
+          <FittedTextGroup>
+            {state.routes.map((route, index) => (
+              <TabButton
+                key={route.key}
+                name={route.name as TabName}
+                isSelected={index === state.index}
+                onSelect={selectTab}
+              />
+            ))}
+          </FittedTextGroup>
         </View>
       </View>
     </View>

@@ -11,6 +11,7 @@ import { STATUS_TONES } from '../../theme/statusTones';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Touchable } from '../controls/Touchable';
 import { FittedText } from '../text/FittedText';
+import { FittedTextGroup } from '../text/FittedTextGroup';
 
 interface StatusPickerProps {
   /** Omitted where the tiles are actions, which hold no value. */
@@ -39,28 +40,30 @@ export function StatusPicker({
       aria-label={t('daySheet.status')}
       style={styles.row}
     >
-      {ATTENDANCE_STATUSES.map((status) => {
-        const StatusIcon = STATUS_ICONS[status];
-        const { foreground, tint } = colors.tones[STATUS_TONES[status]];
-        const isSelected = status === value;
-        const color = isSelected ? colors.surface : foreground;
-        return (
-          <Touchable
-            key={status}
-            role={isRadioGroup ? 'radio' : 'button'}
-            label={t(`status.${status}`)}
-            aria-checked={isRadioGroup ? isSelected : undefined}
-            disabled={isDisabled || !allowedStatuses.includes(status)}
-            onPress={() => onSelect(status)}
-            style={[styles.tile, { backgroundColor: isSelected ? foreground : tint }]}
-          >
-            <StatusIcon size={24} variant={isSelected ? 'Bold' : 'Linear'} color={color} />
-            <FittedText variant="captionStrong" color={color} isCentered>
-              {t(`status.${status}`)}
-            </FittedText>
-          </Touchable>
-        );
-      })}
+      <FittedTextGroup>
+        {ATTENDANCE_STATUSES.map((status) => {
+          const StatusIcon = STATUS_ICONS[status];
+          const { foreground, tint } = colors.tones[STATUS_TONES[status]];
+          const isSelected = status === value;
+          const color = isSelected ? colors.surface : foreground;
+          return (
+            <Touchable
+              key={status}
+              role={isRadioGroup ? 'radio' : 'button'}
+              label={t(`status.${status}`)}
+              aria-checked={isRadioGroup ? isSelected : undefined}
+              disabled={isDisabled || !allowedStatuses.includes(status)}
+              onPress={() => onSelect(status)}
+              style={[styles.tile, { backgroundColor: isSelected ? foreground : tint }]}
+            >
+              <StatusIcon size={24} variant={isSelected ? 'Bold' : 'Linear'} color={color} />
+              <FittedText variant="captionStrong" color={color} isCentered>
+                {t(`status.${status}`)}
+              </FittedText>
+            </Touchable>
+          );
+        })}
+      </FittedTextGroup>
     </View>
   );
 }

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.tight,
+    paddingVertical: SPACING.tight,
   },
   centered: { justifyContent: 'center' },
   label: { flexShrink: 1 },

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { defineStyles } from '../../theme/defineStyles';
 import { RADII, SIZES } from '../../theme/metrics';
 import { FittedText } from '../text/FittedText';
+import { FittedTextGroup } from '../text/FittedTextGroup';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -21,29 +22,31 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.touchArea}
-          >
-            <View
-              // Android drops the radius of a view that is flattened until it gets a background.
-              collapsable={false}
-              style={[styles.segment, isSelected && styles.selectedSegment]}
+      <FittedTextGroup>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              label={option.label}
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.touchArea}
             >
-              <FittedText variant="captionStrong" isSecondary={!isSelected} isCentered>
-                {option.label}
-              </FittedText>
-            </View>
-          </Touchable>
-        );
-      })}
+              <View
+                // Android drops the radius of a view that is flattened until it gets a background.
+                collapsable={false}
+                style={[styles.segment, isSelected && styles.selectedSegment]}
+              >
+                <FittedText variant="captionStrong" isSecondary={!isSelected} isCentered>
+                  {option.label}
+                </FittedText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </FittedTextGroup>
     </View>
   );
 }

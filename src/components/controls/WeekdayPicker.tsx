@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { listWeekdays } from '../../domain/dates/isoDates';
 import { useHasMinWidth } from '../../hooks/useHasMinWidth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import { FittedTextGroup } from '../text/FittedTextGroup';
 import { Chip } from './Chip';
 
 interface WeekdayPickerProps {
@@ -22,18 +23,20 @@ export function WeekdayPicker({
 
   return (
     <View style={styles.row}>
-      {listWeekdays(firstWeekday).map((weekday) => (
-        <Chip
-          key={weekday}
-          role={role}
-          text={formatWeekday(weekday, 'short')}
-          label={formatWeekday(weekday, 'long')}
-          isSelected={selectedWeekdays.includes(weekday)}
-          isDisabled={disabledWeekdays?.includes(weekday)}
-          isCompact={isCompact}
-          onPress={() => onSelect(weekday)}
-        />
-      ))}
+      <FittedTextGroup>
+        {listWeekdays(firstWeekday).map((weekday) => (
+          <Chip
+            key={weekday}
+            role={role}
+            text={formatWeekday(weekday, 'short')}
+            label={formatWeekday(weekday, 'long')}
+            isSelected={selectedWeekdays.includes(weekday)}
+            isDisabled={disabledWeekdays?.includes(weekday)}
+            isCompact={isCompact}
+            onPress={() => onSelect(weekday)}
+          />
+        ))}
+      </FittedTextGroup>
     </View>
   );
 }

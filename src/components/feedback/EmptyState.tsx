@@ -1,6 +1,7 @@
 import type { Icon } from 'iconsax-react-nativejs';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasMinWidth } from '../../hooks/useHasMinWidth';
 import { RADII, SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -17,14 +18,15 @@ interface EmptyStateProps extends PropsWithChildren {
 /** Fills a screen that has nothing to show. `children` are the buttons for what to do next. */
 export function EmptyState({ icon, tone = 'accent', title, message, children }: EmptyStateProps) {
   const { colors } = useTheme();
+  const tileSize = useHasMinWidth('regular') ? 88 : 60;
   const { foreground } = colors.tones[tone];
   // A tone's tint is too faint on the screen's background, so the artwork mixes its own.
   const hue = tone === 'accent' ? colors.accent : foreground;
 
   return (
     <View style={styles.container}>
-      <View style={[styles.ring, { borderColor: `${hue}73` }]}>
-        <IconTile icon={icon} tone={{ foreground, tint: `${hue}33` }} size={84} />
+      <View style={[styles.ring, { padding: tileSize / 4, borderColor: `${hue}73` }]}>
+        <IconTile icon={icon} tone={{ foreground, tint: `${hue}33` }} size={tileSize} />
       </View>
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
@@ -47,7 +49,6 @@ const styles = StyleSheet.create({
   },
   ring: {
     marginBottom: SPACING.gap,
-    padding: 20,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderStyle: 'dashed',

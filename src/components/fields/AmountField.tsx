@@ -1,7 +1,11 @@
+import { useIsCurrencyAtEnd } from '../../hooks/useIsCurrencyAtEnd';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { TextField, type TextFieldProps } from './TextField';
 
-export function AmountField(props: TextFieldProps) {
+export function AmountField({ suffix, ...props }: TextFieldProps) {
   const { currency } = useLocalization();
-  return <TextField inputMode="decimal" prefix={currency} {...props} />;
+  const affixes = useIsCurrencyAtEnd()
+    ? { suffix: suffix ? `${currency} ${suffix}` : currency }
+    : { prefix: currency, suffix };
+  return <TextField inputMode="decimal" {...affixes} {...props} />;
 }

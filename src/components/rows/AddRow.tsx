@@ -9,5 +9,5 @@ export function AddRow({ label, onPress }: { label: string; onPress: () => void 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: SIZES.control, paddingVertical: 6 },
+  row: { minHeight: SIZES.control },
 });

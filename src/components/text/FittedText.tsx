@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { use, useId, useRef, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText, type AppTextProps } from './AppText';
+import { GroupScaleContext } from './FittedTextGroup';
 
 /**
  * One line that shrinks to the width of its parent, which must not size itself by this text.
@@ -10,13 +11,18 @@ import { AppText, type AppTextProps } from './AppText';
 export function FittedText({ style, ...textProps }: AppTextProps) {
   const { isRtl } = useTheme();
   const widthsRef = useRef({ available: 0, text: 0 });
-  const [scale, setScale] = useState(1);
+  const memberId = useId();
+  const group = use(GroupScaleContext);
+  const [ownScale, setOwnScale] = useState(1);
+  const scale = group?.scale ?? ownScale;
 
   function updateWidth(name: 'available' | 'text', event: LayoutChangeEvent) {
     const widths = widthsRef.current;
     widths[name] = event.nativeEvent.layout.width;
-    if (widths.available > 0 && widths.text > 0)
-      setScale(Math.min(1, widths.available / widths.text));
+    if (widths.available === 0 || widths.text === 0) return;
+    const fittingScale = Math.min(1, widths.available / widths.text);
+    if (group) group.setMemberScale(memberId, fittingScale);
+    else setOwnScale(fittingScale);
   }
 
   const startOrigin = isRtl ? 'right' : 'left';

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/text/AppText';
 import { FittedText } from '../../components/text/FittedText';
+import { FittedTextGroup } from '../../components/text/FittedTextGroup';
 import type { DayCounts } from '../../domain/attendance/countDays';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { ATTENDANCE_STATUSES } from '../../models/AttendanceDay';
@@ -15,26 +16,28 @@ export function StatusCounts({ counts }: { counts: DayCounts }) {
 
   return (
     <View style={styles.row}>
-      {ATTENDANCE_STATUSES.map((status) => {
-        const { foreground, tint } = colors.tones[STATUS_TONES[status]];
-        const count = counts[`${status}DayCount`];
-        const name = t(`status.${status}`);
-        return (
-          <View
-            key={status}
-            accessible
-            aria-label={`${name}, ${t('common.dayCount', { count })}`}
-            style={[styles.tile, { backgroundColor: tint }]}
-          >
-            <AppText variant="subtitle" color={foreground} isCentered>
-              {formatNumber(count)}
-            </AppText>
-            <FittedText variant="captionStrong" color={foreground} isCentered>
-              {name}
-            </FittedText>
-          </View>
-        );
-      })}
+      <FittedTextGroup>
+        {ATTENDANCE_STATUSES.map((status) => {
+          const { foreground, tint } = colors.tones[STATUS_TONES[status]];
+          const count = counts[`${status}DayCount`];
+          const name = t(`status.${status}`);
+          return (
+            <View
+              key={status}
+              accessible
+              aria-label={`${name}, ${t('common.dayCount', { count })}`}
+              style={[styles.tile, { backgroundColor: tint }]}
+            >
+              <AppText variant="subtitle" color={foreground} isCentered>
+                {formatNumber(count)}
+              </AppText>
+              <FittedText variant="captionStrong" color={foreground} isCentered>
+                {name}
+              </FittedText>
+            </View>
+          );
+        })}
+      </FittedTextGroup>
     </View>
   );
 }

@@ -45,6 +45,7 @@ function SalaryFigure({ balance: { estimatedSalary } }: MonthSummaryProps) {
       <SummaryFigure
         title={t('monthBalance.estimatedSalary')}
         value={t('pay.setUpSalary')}
+        isPhrase
         tone="accent"
         onPress={() => navigation.navigate('SalarySettings')}
       />
@@ -54,6 +55,7 @@ function SalaryFigure({ balance: { estimatedSalary } }: MonthSummaryProps) {
     <SummaryFigure
       title={t('monthBalance.estimatedSalary')}
       value={estimatedSalary === null ? t('monthBalance.noEstimate') : formatMoney(estimatedSalary)}
+      isPhrase={estimatedSalary === null}
     />
   );
 }

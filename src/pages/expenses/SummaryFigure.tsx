@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { ForwardChevron } from '../../components/graphics/chevrons';
 import { getRowLabel } from '../../components/rows/RowContent';
+import { AppText } from '../../components/text/AppText';
 import { FittedText } from '../../components/text/FittedText';
 import { SIZES } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
@@ -10,21 +11,24 @@ import { useTheme } from '../../theme/ThemeProvider';
 interface SummaryFigureProps {
   title: string;
   value: string;
+  /** A phrase wraps, whereas an amount shrinks. */
+  isPhrase?: boolean;
   tone?: Tone;
   onPress?: () => void;
 }
 
-export function SummaryFigure({ title, value, tone, onPress }: SummaryFigureProps) {
+export function SummaryFigure({ title, value, isPhrase, tone, onPress }: SummaryFigureProps) {
   const { colors } = useTheme();
   const label = getRowLabel({ title, value });
+  const ValueText = isPhrase ? AppText : FittedText;
   const texts = (
     <View style={styles.texts}>
       <FittedText variant="caption" isSecondary>
         {title}
       </FittedText>
-      <FittedText variant="bodyStrong" color={tone && colors.tones[tone].foreground} isTabular>
+      <ValueText variant="bodyStrong" color={tone && colors.tones[tone].foreground} isTabular>
         {value}
-      </FittedText>
+      </ValueText>
     </View>
   );
 

@@ -4,7 +4,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { IconTile } from '../../components/graphics/IconTile';
 import { Section } from '../../components/layout/Section';
 import { FittedText } from '../../components/text/FittedText';
-import { useHasMinWidth } from '../../hooks/useHasMinWidth';
+import { FittedTextGroup } from '../../components/text/FittedTextGroup';
 import { REPORT_TYPES, type ReportType } from '../../models/ReportRequest';
 import { defineStyles } from '../../theme/defineStyles';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -15,26 +15,27 @@ const CSV_TYPES = ['salaryCsv', 'attendanceCsv', 'expenseCsv'] as const;
 export function CsvSection({ onSelect }: { onSelect: (type: ReportType) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const textVariant = useHasMinWidth('regular') ? 'bodyStrong' : 'captionStrong';
   return (
     <Section title={t('reports.csv')}>
       <View style={styles.tiles}>
-        {CSV_TYPES.map((type) => {
-          const { subject } = REPORT_TYPES[type];
-          return (
-            <Touchable
-              key={type}
-              label={t(`reports.titles.csv.${subject}`)}
-              onPress={() => onSelect(type)}
-              style={styles.tile}
-            >
-              <IconTile {...SUBJECT_ICONS[subject]} />
-              <FittedText variant={textVariant} isCentered>
-                {t(`reports.subjects.${subject}`)}
-              </FittedText>
-            </Touchable>
-          );
-        })}
+        <FittedTextGroup>
+          {CSV_TYPES.map((type) => {
+            const { subject } = REPORT_TYPES[type];
+            return (
+              <Touchable
+                key={type}
+                label={t(`reports.titles.csv.${subject}`)}
+                onPress={() => onSelect(type)}
+                style={styles.tile}
+              >
+                <IconTile {...SUBJECT_ICONS[subject]} />
+                <FittedText variant="bodyStrong" isCentered>
+                  {t(`reports.subjects.${subject}`)}
+                </FittedText>
+              </Touchable>
+            );
+          })}
+        </FittedTextGroup>
       </View>
     </Section>
   );
@@ -46,7 +47,7 @@ const useStyles = defineStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.tight,
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.tight,
     paddingVertical: SPACING.card,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,

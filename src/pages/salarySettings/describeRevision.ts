@@ -1,3 +1,4 @@
+import { preventWrapping } from '../../components/text/preventWrapping';
 import { getRateField } from '../../domain/revisions/getRateField';
 import type { RevisionSpan } from '../../domain/revisions/getRevisionSpan';
 import type { Localization } from '../../i18n/createLocalization';
@@ -5,12 +6,14 @@ import type { SalaryRevision } from '../../models/SalaryRevision';
 
 export function describeSpan(
   { firstMonth, lastMonth }: RevisionSpan,
-  { t, formatMonth }: Localization,
+  { t, formatMonth, formatMonthTitle }: Localization,
 ): string {
-  const start = formatMonth(firstMonth);
-  if (lastMonth === null) return t('startMonth.from', { month: start });
-  if (lastMonth === firstMonth) return start;
-  return t('common.dateRange', { start, end: formatMonth(lastMonth) });
+  if (lastMonth === null) return t('startMonth.from', { month: formatMonth(firstMonth) });
+  if (lastMonth === firstMonth) return formatMonthTitle(firstMonth);
+  return t('common.dateRange', {
+    start: preventWrapping(formatMonthTitle(firstMonth)),
+    end: preventWrapping(formatMonth(lastMonth)),
+  });
 }
 
 /** The first revision also governs the months before its start. */

@@ -4,7 +4,7 @@ import { FieldError } from '../../../components/fields/FieldError';
 import type { TextFieldProps } from '../../../components/fields/TextField';
 import { Card } from '../../../components/layout/Card';
 import { AppText } from '../../../components/text/AppText';
-import { getNumberConventions } from '../../../domain/money/getNumberConventions';
+import { useIsCurrencyAtEnd } from '../../../hooks/useIsCurrencyAtEnd';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { SIZES, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -28,8 +28,9 @@ function getFontSize(characterCount: number): number {
 
 /** The expense's amount in large digits. A tap anywhere on the card focuses it. */
 export function AmountCard({ ref, error, ...inputProps }: AmountCardProps) {
-  const { t, currency, locale, formatAmountInput } = useLocalization();
-  const { colors, typography, isRtl } = useTheme();
+  const { t, currency, formatAmountInput } = useLocalization();
+  const { colors, typography } = useTheme();
+  const isCurrencyAtEnd = useIsCurrencyAtEnd();
   const inputRef = useRef<TextInput>(null);
   const placeholder = formatAmountInput(0);
   const text = inputProps.value || placeholder;
@@ -37,8 +38,6 @@ export function AmountCard({ ref, error, ...inputProps }: AmountCardProps) {
   // iOS misaligns a single-line input that has a `lineHeight`.
   const { lineHeight, ...inputFont } = typography.amount;
   const textFont = { fontSize, lineHeight: LINE_HEIGHT };
-  // As in formatted amounts: on the left in a right-to-left layout, else where the locale puts it.
-  const isSymbolAtEnd = isRtl || getNumberConventions(locale).isSymbolAfterAmount;
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
@@ -46,7 +45,7 @@ export function AmountCard({ ref, error, ...inputProps }: AmountCardProps) {
         <AppText variant="captionStrong" isSecondary isCentered>
           {t('common.amount')}
         </AppText>
-        <View style={[styles.line, isSymbolAtEnd && styles.reversedLine]}>
+        <View style={[styles.line, isCurrencyAtEnd && styles.reversedLine]}>
           <AppText variant="amount" allowFontScaling={false} style={textFont}>
             {currency}
           </AppText>

@@ -1,3 +1,4 @@
+import { preventWrapping } from '../../../components/text/preventWrapping';
 import { getPayPeriod } from '../../../domain/dates/payPeriods';
 import type { Localization } from '../../../i18n/createLocalization';
 import type { IsoMonth } from '../../../models/fieldSchemas';
@@ -9,6 +10,8 @@ export function describePayCycle(
 ): string {
   return t('payCycle.example', {
     month: formatMonth(month, 'month'),
-    period: formatDateRange(getPayPeriod(month, payCycleStartDay), 'dayShortMonth'),
+    period: preventWrapping(
+      formatDateRange(getPayPeriod(month, payCycleStartDay), 'dayShortMonth'),
+    ),
   });
 }
