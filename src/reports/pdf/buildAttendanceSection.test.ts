@@ -20,7 +20,7 @@ async function readReport(options) {
 
 test('shows a calendar with the letter and overtime of each day', async () => {
   expect(await readReport()).toContain(
-    'Mon Tue Wed Thu Fri Sat Sun 1 P 2 P +2.5 h 3 H 4 A 5 L 6 Off 7 8',
+    'Mon Tue Wed Thu Fri Sat Sun 1 P 2 P +2.5h 3 H 4 A 5 L 6 Off 7 8',
   );
 });
 

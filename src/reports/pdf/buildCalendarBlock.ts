@@ -24,7 +24,7 @@ function renderDay(day: ClassifiedDay | null, localization: Localization): strin
   const { className, letter } = getDayStyle(day, localization);
   const hours = day.record?.otHours ?? 0;
   const badge =
-    hours > 0 ? `<em>+${escapeHtml(localization.t('common.shortHours', { hours }))}</em>` : '';
+    hours > 0 ? `<em>${escapeHtml(localization.t('calendar.overtimeBadge', { hours }))}</em>` : '';
   const content = `${getDayOfMonth(day.date)}<span>${escapeHtml(letter)}</span>${badge}`;
   return `<p class="day ${className}">${content}</p>`;
 }
