@@ -16,11 +16,13 @@ export function loadVisibleMonths(): AppThunk {
     const isLatestLoad = () => getState().records.loadCount === records.loadCount;
 
     try {
+      // The time zone can change without a write, so every load reads it.
+      const deviceLocale = deviceSettings.getLocale();
       const flags = currentConfiguration?.flags ?? (await flagStore.read());
       const loadedRecords = await repository.read(async (tables) => {
-        const configuration =
-          currentConfiguration ??
-          (await readConfiguration(tables, flags, deviceSettings.getLocale()));
+        const configuration = currentConfiguration
+          ? { ...currentConfiguration, deviceLocale }
+          : await readConfiguration(tables, flags, deviceLocale);
         const { payCycleStartDay } = configuration.settings;
         return {
           configuration,
