@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    padding: 4,
+    paddingHorizontal: '2%',
+    paddingVertical: 4,
     borderRadius: RADII.control,
   },
 });

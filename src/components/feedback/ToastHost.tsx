@@ -19,7 +19,7 @@ const TOAST_ICONS = {
   error: { ToastIcon: Warning2, color: tones.danger.foreground },
 };
 
-function ToastView({ type, message, action }: ToastContent) {
+function ToastView({ type, message, isRaised, action }: ToastContent) {
   const styles = useStyles();
   const { ToastIcon, color } = TOAST_ICONS[type];
 
@@ -29,7 +29,9 @@ function ToastView({ type, message, action }: ToastContent) {
   }
 
   return (
-    <View style={[styles.toast, type === 'error' && styles.errorToast]}>
+    <View
+      style={[styles.toast, type === 'error' && styles.errorToast, isRaised && styles.raisedToast]}
+    >
       <ToastIcon variant="Bold" size={20} color={color} />
       <AppText variant="captionStrong" color={BRAND_COLORS.onDark} style={styles.message}>
         {message}
@@ -83,6 +85,7 @@ const useStyles = defineStyles((colors) => ({
     boxShadow: '0 8px 24px rgba(12, 10, 9, 0.28)',
   },
   errorToast: { backgroundColor: colors.errorToast },
+  raisedToast: { marginBottom: 32 },
   message: { flex: 1, paddingVertical: SPACING.gap },
   action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
 }));

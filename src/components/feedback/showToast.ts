@@ -4,6 +4,8 @@ import Toast from 'react-native-toast-message';
 export interface ToastContent {
   type: 'success' | 'info' | 'error';
   message: string;
+  /** Clears a footer that is taller than one button. */
+  isRaised?: boolean;
   action?: { label: string; onPress: () => void };
 }
 

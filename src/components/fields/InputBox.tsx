@@ -65,6 +65,7 @@ export function InputBox({
           font,
           styles.input,
           { color: colors.text, textAlign },
+          inputProps.multiline && { lineHeight },
           isProminent && styles.centered,
         ]}
       />

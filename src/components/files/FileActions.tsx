@@ -27,11 +27,11 @@ export function FileActions({ file, primaryAction = 'share', onSaved }: FileActi
 
   async function saveFile(cachedFile: CachedFile) {
     if ((await fileService.saveToDirectory(cachedFile)) === 'cancelled') {
-      showToast({ type: 'info', message: t('files.save.cancelled') });
+      showToast({ type: 'info', message: t('files.save.cancelled'), isRaised: true });
       return;
     }
     telemetry.track('file_saved');
-    showToast({ type: 'success', message: t('files.save.succeeded') });
+    showToast({ type: 'success', message: t('files.save.succeeded'), isRaised: true });
     onSaved?.();
   }
 

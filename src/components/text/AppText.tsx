@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Typography } from '../../theme/createTypography';
 import { useTheme } from '../../theme/ThemeProvider';
+import { isolateLatinText } from './isolateLatinText';
 
 export interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
@@ -23,6 +24,7 @@ export function AppText({
   isCentered,
   isTabular,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors, typography, isRtl, startTextAlign } = useTheme();
@@ -40,7 +42,9 @@ export function AppText({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {isRtl && typeof children === 'string' ? isolateLatinText(children) : children}
+    </Text>
   );
 }
 

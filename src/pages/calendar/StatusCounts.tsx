@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   tile: {
     flex: 1,
-    paddingHorizontal: 4,
+    paddingHorizontal: '2%',
     paddingVertical: SPACING.tight,
     borderRadius: RADII.control,
   },

@@ -32,11 +32,12 @@ function FileProgress() {
 export function ReportViewer({ html, file }: ReportViewerProps) {
   const { t } = useTranslation();
   const { HtmlPreview } = useServices().pdfRenderer;
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
     <>
-      <View style={styles.preview}>
+      <View style={[styles.preview, { backgroundColor: colors.surface }]}>
         <HtmlPreview html={html} label={t('reportPreview.label')} />
       </View>
       <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.gap }]}>

@@ -16,7 +16,7 @@ export function CleanupFailureSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { closeSheet } = useSheetControls();
-  const closeWithToast = useCloseWithToast(t('deleteAllData.succeeded'));
+  const closeWithToast = useCloseWithToast(t('deleteAllData.succeeded'), { isRaised: true });
   const { isRunning, startTask } = useExclusiveTask();
   const failureMessage = t('deleteAllData.cleanup.failed');
 

@@ -26,7 +26,7 @@ export function DeleteAllDataSheet() {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { closeSheet } = useSheetControls();
-  const closeWithToast = useCloseWithToast(t('deleteAllData.succeeded'));
+  const closeWithToast = useCloseWithToast(t('deleteAllData.succeeded'), { isRaised: true });
   const { isRunning, startTask } = useExclusiveTask();
   const deviceLocale = useAppSelector(selectDeviceLocale);
   const [text, setText] = useState('');

@@ -1,12 +1,13 @@
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { deriveCategoryColors } from '../../../components/categories/deriveCategoryColors';
 import { LinkButton } from '../../../components/controls/LinkButton';
 import { LegendDot } from '../../../components/graphics/LegendDot';
 import { Card } from '../../../components/layout/Card';
 import { sumBy } from '../../../domain/collections/sumBy';
+import { useLocalization } from '../../../i18n/LocalizationProvider';
+import { MINOR_UNITS_PER_UNIT, type MinorUnits } from '../../../models/fieldSchemas';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { CategoryDonut, type CategoryChartProps } from './CategoryDonut';
@@ -18,7 +19,7 @@ const COLLAPSED_ROW_COUNT = 4;
 
 export function CategoryChartCard(props: CategoryChartProps) {
   const { categoryTotals, selection, onToggle } = props;
-  const { t } = useTranslation();
+  const { t, formatMoney } = useLocalization();
   const { colors, colorScheme } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -28,6 +29,9 @@ export function CategoryChartCard(props: CategoryChartProps) {
   const unlistedTotals = categoryTotals.slice(listedCount);
   const unlistedTotal = sumBy(unlistedTotals, ({ total }) => total);
   const monthTotal = sumBy(categoryTotals, ({ total }) => total);
+  const hasFraction = categoryTotals.some(({ total }) => total % MINOR_UNITS_PER_UNIT !== 0);
+  const formatTotal = (total: MinorUnits) =>
+    formatMoney(total, { decimals: hasFraction ? 'always' : 'never' });
 
   return (
     <Card style={styles.card}>
@@ -46,7 +50,7 @@ export function CategoryChartCard(props: CategoryChartProps) {
               accessibilityHint={t('expenseCharts.legendHint')}
               marker={<LegendDot color={fill} />}
               title={category.name}
-              total={total}
+              value={formatTotal(total)}
               share={formatShare(total, monthTotal, t)}
               isShareVisible={isExpanded}
               onPress={() => onToggle(category.id)}
@@ -59,7 +63,7 @@ export function CategoryChartCard(props: CategoryChartProps) {
             aria-expanded={false}
             marker={<ArrowDown2 size={14} color={colors.text} />}
             title={t('expenseCharts.moreCategories', { count: unlistedTotals.length })}
-            total={unlistedTotal}
+            value={formatTotal(unlistedTotal)}
             share={formatShare(unlistedTotal, monthTotal, t)}
             onPress={() => setIsExpanded(true)}
           />

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable, type TouchableProps } from '../../../components/controls/Touchable';
 import { getRowLabel } from '../../../components/rows/RowContent';
 import { AppText } from '../../../components/text/AppText';
-import { useLocalization } from '../../../i18n/LocalizationProvider';
-import type { MinorUnits } from '../../../models/fieldSchemas';
 import { RADII, SIZES, SPACING } from '../../../theme/metrics';
 
 interface LegendRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   marker: ReactNode;
   title: string;
-  total: MinorUnits;
+  /** A formatted amount. */
+  value: string;
   /** A formatted percentage. A screen reader says it even if it is not visible. */
   share: string;
   isShareVisible?: boolean;
@@ -19,13 +18,12 @@ interface LegendRowProps extends Omit<TouchableProps, 'label' | 'children'> {
 export function LegendRow({
   marker,
   title,
-  total,
+  value,
   share,
   isShareVisible,
   style,
   ...touchableProps
 }: LegendRowProps) {
-  const value = useLocalization().formatMoney(total, { decimals: 'auto' });
   return (
     <Touchable
       {...touchableProps}

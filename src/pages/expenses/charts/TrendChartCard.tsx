@@ -4,6 +4,7 @@ import { LegendItem } from '../../../components/graphics/LegendItem';
 import { Card } from '../../../components/layout/Card';
 import { Divider } from '../../../components/layout/Divider';
 import { AppText } from '../../../components/text/AppText';
+import { FittedTextGroup } from '../../../components/text/FittedTextGroup';
 import type { MonthBalance } from '../../../domain/expenses/calculateMonthBalance';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import type { IsoMonth } from '../../../models/fieldSchemas';
@@ -48,15 +49,17 @@ export function TrendChartCard({
         </View>
       </View>
       <View role="radiogroup" aria-label={t('expenseCharts.trendSummary')} style={styles.columns}>
-        {balances.map((balance) => (
-          <TrendColumn
-            key={balance.month}
-            balance={balance}
-            maxAmount={maxAmount}
-            isSelected={balance.month === selectedMonth}
-            onSelect={() => onSelectMonth(balance.month)}
-          />
-        ))}
+        <FittedTextGroup>
+          {balances.map((balance, index) => (
+            <TrendColumn
+              key={index}
+              balance={balance}
+              maxAmount={maxAmount}
+              isSelected={balance.month === selectedMonth}
+              onSelect={() => onSelectMonth(balance.month)}
+            />
+          ))}
+        </FittedTextGroup>
       </View>
       <Divider />
       <MonthSummary balance={selectedBalance} />

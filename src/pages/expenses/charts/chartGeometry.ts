@@ -19,7 +19,8 @@ const layOutPie = pie<CategoryTotal>()
 const buildSlicePath = arc<PieArcDatum<CategoryTotal>>()
   .innerRadius(DONUT_RADIUS - DONUT_THICKNESS)
   .outerRadius(DONUT_RADIUS)
-  .padAngle(SLICE_GAP_RADIANS)
+  // A full gap would leave nothing of a thin slice.
+  .padAngle(({ startAngle, endAngle }) => Math.min(SLICE_GAP_RADIANS, (endAngle - startAngle) / 4))
   .cornerRadius(3);
 
 /** Slices run clockwise from the top, around the origin. Angles are in radians. */

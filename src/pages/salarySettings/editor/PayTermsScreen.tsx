@@ -16,7 +16,7 @@ interface PayTermsScreenProps extends Omit<ScreenBodyProps, 'footer'> {
   onSave: () => void;
 }
 
-/** The frame of a form that edits a revision. It says which months the form shows. */
+/** The frame of a form that edits a revision. */
 export function PayTermsScreen({
   target,
   isSaving,
@@ -26,11 +26,13 @@ export function PayTermsScreen({
 }: PayTermsScreenProps) {
   const localization = useLocalization();
   const { t, formatMonth } = localization;
+  // Otherwise the latest revision's "From March" would read as the start month of the edit.
+  const isSpanVisible = target.isCorrection || target.lastMonth !== null;
 
   return (
     <Screen
       {...screenProps}
-      overline={describeSpan(target, localization)}
+      overline={isSpanVisible ? describeSpan(target, localization) : undefined}
       footer={<Button label={t('common.save')} isBusy={isSaving} onPress={onSave} />}
     >
       {target.isCorrection && (
