@@ -192,3 +192,11 @@ describe('figures', () => {
     expect(screen.getByText('Payslip is ₹560 lower')).toBeVisible();
   });
 });
+
+test('leaves an untouched payslip form without a question', async () => {
+  await openPayslipCheck();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Salary' })).toBeVisible();
+});

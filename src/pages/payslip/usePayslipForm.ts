@@ -50,7 +50,8 @@ export function usePayslipForm(month: IsoMonth, payslip: Payslip | null): Paysli
     },
   });
 
-  const parseLine = (line: PayslipLine) => schema.shape[line].safeParse(form.values[line]).data;
+  const parseLine = (line: PayslipLine) =>
+    allowEmptyText(schema.shape[line]).safeParse(form.values[line]).data;
   // Compared as numbers: "34700" is no change from a stored figure that is shown as "34,700".
   const isDirty = PAYSLIP_LINES.some((line) => parseLine(line) !== getStoredValue(line));
   return { ...form, isDirty, parseLine };
