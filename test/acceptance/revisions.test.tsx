@@ -33,6 +33,19 @@ describe('a raise', () => {
     expect(screen.getByLabelText('Gross, ₹30,000.00')).toBeVisible();
   });
 
+  test('leaves the past month on which it was entered as it was', async () => {
+    await renderApp({ records: { revisions: [april] } });
+    await openTab('Salary');
+    await pressButton('Previous month');
+    await pressButton('Salary settings');
+    await fillField('Basic pay', '30000');
+    await pressButton('Save');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Gross, ₹20,000.00')).toBeVisible();
+  });
+
   test('leaves the previous month as it was', async () => {
     await enterRaise({ revisions: [april] });
 

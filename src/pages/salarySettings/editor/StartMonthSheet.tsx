@@ -12,32 +12,35 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { useOpenSheet, useSheetControls } from '../../../components/sheets/sheetContexts';
 import { shiftMonth } from '../../../domain/dates/isoMonths';
 import { getStartMonth } from '../../../domain/revisions/getRevisionSpan';
+import type { RevisionEdit } from '../../../domain/revisions/reviseFromMonth';
+import { suggestStartMonth } from '../../../domain/revisions/suggestStartMonth';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { monthSchema, type IsoMonth } from '../../../models/fieldSchemas';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectRevisions } from '../../../redux/selectors/configurationSelectors';
-import { selectCurrentMonth } from '../../../redux/selectors/payMonthSelectors';
+import { selectCurrentMonth, selectPayContext } from '../../../redux/selectors/payMonthSelectors';
 import { describeAffectedMonths } from '../describeRevision';
 import type { EditTarget } from './useEditTarget';
 
 interface StartMonthSheetProps {
   target: EditTarget;
+  edit: RevisionEdit;
   /** Receives null for a correction. Returns whether the edit was saved. */
   onSave: (startMonth: IsoMonth | null) => Promise<boolean>;
 }
 
 const startMonthSchema = z.object({ startMonth: monthSchema.nullable() });
 
-export function StartMonthSheet({ target, onSave }: StartMonthSheetProps) {
+export function StartMonthSheet({ target, edit, onSave }: StartMonthSheetProps) {
   const localization = useLocalization();
   const { t, formatMonth, formatMonthTitle } = localization;
   const openSheet = useOpenSheet();
   const { closeSheet } = useSheetControls();
   const currentMonth = useAppSelector(selectCurrentMonth);
-  const revisions = useAppSelector(selectRevisions);
+  const payContext = useAppSelector(selectPayContext);
+  const initialMonth = suggestStartMonth(edit, target.month, payContext);
 
-  const initialValues: z.infer<typeof startMonthSchema> = { startMonth: target.month };
+  const initialValues: z.infer<typeof startMonthSchema> = { startMonth: initialMonth };
   const form = useSchemaForm({
     initialValues,
     schema: startMonthSchema,
@@ -50,9 +53,11 @@ export function StartMonthSheet({ target, onSave }: StartMonthSheetProps) {
 
   const { startMonth } = form.values;
   const setStartMonth = (month: IsoMonth | null) => form.setValue('startMonth', month);
-  const suggestedMonths = [target.month, shiftMonth(target.month, 1)];
+  const suggestedMonths = [
+    ...new Set([initialMonth, target.month, shiftMonth(target.month, 1)]),
+  ].sort();
   const isAnotherMonth = startMonth !== null && !suggestedMonths.includes(startMonth);
-  const laterMonth = revisions
+  const laterMonth = payContext.revisions
     .map(getStartMonth)
     .find((month) => startMonth !== null && month > startMonth && month > target.firstMonth);
 

@@ -68,7 +68,11 @@ export function usePayTermsForm<Values extends FormikValues>(
     if (!isStartMonthRequired) return saveEdit(edit, month);
 
     openSheet(
-      <StartMonthSheet target={target} onSave={(startMonth) => saveEdit(edit, startMonth)} />,
+      <StartMonthSheet
+        target={target}
+        edit={edit}
+        onSave={(startMonth) => saveEdit(edit, startMonth)}
+      />,
     );
     return false;
   }
