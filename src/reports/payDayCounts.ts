@@ -1,18 +1,26 @@
-import { groupPayableDays } from '../domain/salary/groupPayableDays';
+import { groupPayableDays, type DayGroup } from '../domain/salary/groupPayableDays';
 import type { PayMonth } from '../domain/salary/summarizePayMonth';
-
-function countUnpaidLeaveDays({ days }: PayMonth): number {
-  return groupPayableDays(days).find(({ type }) => type === 'unpaidLeave')?.dayCount ?? 0;
-}
 
 /** The day counts behind a period's pay, on a slip and in the salary CSV. */
 export const PAY_DAY_COUNTS = [
-  { labelKey: 'pay.workingDays', getDayCount: ({ counts }) => counts.workingDayCount },
-  { labelKey: 'status.present', getDayCount: ({ counts }) => counts.presentDayCount },
-  { labelKey: 'reportFile.halfDays', getDayCount: ({ counts }) => counts.halfDayCount },
-  { labelKey: 'reportFile.paidLeave', getDayCount: ({ counts }) => counts.paidLeaveDayCount },
-  { labelKey: 'reportFile.unpaidLeave', getDayCount: countUnpaidLeaveDays },
-  { labelKey: 'status.absent', getDayCount: ({ counts }) => counts.absentDayCount },
-  { labelKey: 'reportFile.unmarked', getDayCount: ({ counts }) => counts.unmarkedDayCount },
-  { labelKey: 'pay.payableDays', getDayCount: ({ counts }) => counts.payableDayCount },
-] as const satisfies { labelKey: string; getDayCount: (payMonth: PayMonth) => number }[];
+  { type: 'working', labelKey: 'pay.workingDays' },
+  { type: 'present', labelKey: 'status.present' },
+  { type: 'half', labelKey: 'reportFile.halfDays' },
+  { type: 'paidLeave', labelKey: 'reportFile.paidLeave' },
+  { type: 'unpaidLeave', labelKey: 'reportFile.unpaidLeave' },
+  { type: 'absent', labelKey: 'status.absent' },
+  { type: 'unmarked', labelKey: 'reportFile.unmarked' },
+  { type: 'beforeJoining', labelKey: 'salary.days.beforeJoining' },
+  { type: 'offDayWork', labelKey: 'salary.days.offDayWork' },
+  { type: 'payable', labelKey: 'pay.payableDays' },
+] as const;
+
+/** Days are grouped as on the Salary screen, so work on an off day is not among the present days. */
+export function countPayDays(
+  { days, counts }: PayMonth,
+  type: DayGroup['type'] | 'working' | 'payable',
+): number {
+  if (type === 'working') return counts.workingDayCount;
+  if (type === 'payable') return counts.payableDayCount;
+  return groupPayableDays(days).find((group) => group.type === type)?.dayCount ?? 0;
+}

@@ -38,6 +38,8 @@ describe('the salary CSV', () => {
         'Unpaid leave': '0',
         Absent: '0',
         'Not marked': '5',
+        'Before you joined': '0',
+        'Work on off days': '0',
         'Payable days': '20.5',
         'Overtime hours': '0',
         'Earned basic (estimate)': '20500.00',

@@ -1,6 +1,6 @@
 import type { EstimatedPayMonth, SalaryRecords } from '../../domain/reports/ReportRecords';
 import type { Localization } from '../../i18n/createLocalization';
-import { PAY_DAY_COUNTS } from '../payDayCounts';
+import { countPayDays, PAY_DAY_COUNTS } from '../payDayCounts';
 import { createCsvTable, formatCsvAmount, type CsvColumn, type CsvTable } from './createCsvTable';
 
 const AMOUNT_COLUMNS = [
@@ -19,10 +19,12 @@ export function buildSalaryTable(
   { payMonths }: SalaryRecords,
   { t, currency }: Localization,
 ): CsvTable {
-  const dayCountColumns = PAY_DAY_COUNTS.map(({ labelKey, getDayCount }) => ({
-    heading: t(labelKey),
-    getValue: getDayCount,
-  }));
+  const dayCountColumns = PAY_DAY_COUNTS.map(
+    ({ type, labelKey }): CsvColumn<EstimatedPayMonth> => ({
+      heading: t(labelKey),
+      getValue: (payMonth) => countPayDays(payMonth, type),
+    }),
+  );
   const amountColumns = AMOUNT_COLUMNS.map(({ labelKey, field }): CsvColumn<EstimatedPayMonth> => ({
     heading: t('reportCsv.estimated', { label: t(labelKey) }),
     getValue: ({ estimate }) => formatCsvAmount(estimate.breakdown[field]),

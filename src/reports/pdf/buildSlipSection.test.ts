@@ -107,3 +107,14 @@ test('gives a range one whole slip for each pay period that it touches', async (
     'Page 2 of 2',
   ]);
 });
+
+test('counts work on an off day apart from present days', async () => {
+  const attendance = [
+    ...buildAttendance({ present: 10 }),
+    buildAttendanceDay({ date: '2026-09-06' }),
+  ];
+
+  expect(await readSlip({ attendance })).toMatch(
+    /10 Present .* 1 Work on off days 11 Payable days/,
+  );
+});

@@ -7,16 +7,22 @@ import { buildTablePair } from '../layout/buildTablePair';
 import type { Block } from '../layout/PageItem';
 import { buildCountPanel, buildNotice, buildTotalPanel } from '../layout/panelBlocks';
 import type { ReportSection } from '../layout/renderPages';
-import { PAY_DAY_COUNTS } from '../payDayCounts';
+import { countPayDays, PAY_DAY_COUNTS } from '../payDayCounts';
 import type { ReportContext } from '../ReportContext';
 import { buildNameBlocks } from './buildNameBlocks';
 import { describePeriod } from './describePeriod';
 
+/** A slip omits these counts when they are zero. */
+const RARE_DAY_TYPES = ['beforeJoining', 'offDayWork'];
+
 function buildDayCounts(payMonth: EstimatedPayMonth, { t, formatNumber }: Localization): Block {
+  const shownCounts = PAY_DAY_COUNTS.filter(
+    ({ type }) => !RARE_DAY_TYPES.includes(type) || countPayDays(payMonth, type) > 0,
+  );
   return buildCountPanel(
-    PAY_DAY_COUNTS.map(({ labelKey, getDayCount }) => ({
+    shownCounts.map(({ type, labelKey }) => ({
       label: t(labelKey),
-      figure: formatNumber(getDayCount(payMonth)),
+      figure: formatNumber(countPayDays(payMonth, type)),
     })),
   );
 }
