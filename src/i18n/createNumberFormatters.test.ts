@@ -12,6 +12,7 @@ test.each([
   ['en-US', '₹', '₹12,34,567.50'],
   ['en-IN', '$', '$1,234,567.50'],
   ['de-DE', '€', '1.234.567,50\u00A0€'],
+  ['de-DE', '₹', '1.234.567,50\u00A0₹'],
   ['fr-FR', '€', '1\u202F234\u202F567,50\u00A0€'],
   ['es-ES', '€', '1.234.567,50\u00A0€'],
   ['es-MX', '$', '$1,234,567.50'],
@@ -23,6 +24,12 @@ test.each([
 test('isolates an amount with Latin digits inside Arabic text', () => {
   expect(createNumberFormatters('ar-EG', '$', 'rtl').formatMoney(-1_250_00)).toBe(
     '\u2066−$\u200E1,250.00\u2069',
+  );
+});
+
+test('keeps the sign beside the digits after an Arabic currency abbreviation', () => {
+  expect(createNumberFormatters('ar-SA', 'ر.س', 'rtl').formatMoney(-1_250_00)).toContain(
+    '−1,250.00',
   );
 });
 

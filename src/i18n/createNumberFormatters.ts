@@ -48,7 +48,9 @@ export function createNumberFormatters(
   direction: Direction,
 ): NumberFormatters {
   const { groupSeparator, decimalSeparator, isSymbolAfterAmount } = getNumberConventions(locale);
-  const groupBoundary = currency === '₹' ? LAKH_BOUNDARY : THOUSANDS_BOUNDARY;
+  // With dots, a lakh-grouped amount such as 80.01.400 would read as a date.
+  const groupBoundary =
+    currency === '₹' && groupSeparator === ',' ? LAKH_BOUNDARY : THOUSANDS_BOUNDARY;
   const symbolGap = ENDS_WITH_CURRENCY_SIGN.test(currency) ? '' : NO_BREAK_SPACE;
 
   function formatDigits(amount: MinorUnits, decimals: MoneyOptions['decimals']) {
@@ -71,8 +73,8 @@ export function createNumberFormatters(
     if (direction === 'rtl') {
       // The isolate keeps sign, symbol and digits in order inside Arabic text. The mark stops an
       // Arabic symbol from pulling the digits into its own run.
-      const leading =
-        LEFT_TO_RIGHT_ISOLATE + sign + currency + LEFT_TO_RIGHT_MARK + symbolGap + whole;
+      const symbol = currency + LEFT_TO_RIGHT_MARK + symbolGap;
+      const leading = LEFT_TO_RIGHT_ISOLATE + (symbolGap ? symbol + sign : sign + symbol) + whole;
       return { leading, fraction, trailing: POP_DIRECTIONAL_ISOLATE };
     }
     return isSymbolAfterAmount
