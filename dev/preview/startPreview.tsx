@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../src/App';
 import type { AppServices } from '../../src/services/AppServices';
 import { browserDateTimePicker } from '../standIns/browserDateTimePicker';
+import { createBrowserDeviceSettings } from '../standIns/createBrowserDeviceSettings';
 import { createBrowserFileService } from '../standIns/createBrowserFileService';
 import { createBrowserLayoutDirection } from '../standIns/createBrowserLayoutDirection';
 import { createBrowserPdfRenderer } from '../standIns/createBrowserPdfRenderer';
@@ -32,7 +33,7 @@ export async function startPreview(deviceServices: AppServices): Promise<void> {
     ...deviceServices,
     clock,
     repository: injectRepositoryFailure(deviceServices.repository, options.fail),
-    deviceSettings: { ...deviceServices.deviceSettings, applyAppearance: () => undefined },
+    deviceSettings: createBrowserDeviceSettings(deviceServices.deviceSettings, options.language),
     layoutDirection: createBrowserLayoutDirection(options.language),
     dateTimePicker: browserDateTimePicker,
     fileService: createBrowserFileService(options),

@@ -3,7 +3,7 @@ import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Wallet2 from 'iconsax-react-nativejs/dist/esm/Wallet2';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../redux/hooks';
-import { selectRevisions } from '../../redux/selectors/configurationSelectors';
+import { selectHasProfile } from '../../redux/selectors/configurationSelectors';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
 
@@ -11,7 +11,7 @@ import { EmptyState } from '../feedback/EmptyState';
 export function NoEstimateState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasProfile = useAppSelector(selectRevisions).length > 0;
+  const hasProfile = useAppSelector(selectHasProfile);
 
   if (!hasProfile) {
     return (

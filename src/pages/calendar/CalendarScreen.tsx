@@ -9,7 +9,7 @@ import { PayMonthSwitcher } from '../../components/months/PayMonthSwitcher';
 import { useOpenSheet } from '../../components/sheets/sheetContexts';
 import type { IsoDate } from '../../models/fieldSchemas';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectRevisions } from '../../redux/selectors/configurationSelectors';
+import { selectHasProfile } from '../../redux/selectors/configurationSelectors';
 import { selectSelectedPayMonth } from '../../redux/selectors/payMonthSelectors';
 import { changeSelectedMonth } from '../../redux/thunks/viewThunks';
 import { MonthGrid } from './MonthGrid';
@@ -27,7 +27,7 @@ export function CalendarScreen({ route }: CalendarScreenProps) {
   const dispatch = useAppDispatch();
   const openSheet = useOpenSheet();
   const payMonth = useAppSelector(selectSelectedPayMonth);
-  const hasProfile = useAppSelector(selectRevisions).length > 0;
+  const hasProfile = useAppSelector(selectHasProfile);
   const selection = useDaySelection(route.params?.selectedDates);
   const openDay = useCallback((date: IsoDate) => openSheet(<DaySheet date={date} />), [openSheet]);
 

@@ -4,7 +4,7 @@ import { useOpenSheet } from '../../components/sheets/sheetContexts';
 import type { MonthBalance } from '../../domain/expenses/calculateMonthBalance';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { useAppSelector } from '../../redux/hooks';
-import { selectRevisions } from '../../redux/selectors/configurationSelectors';
+import { selectHasProfile } from '../../redux/selectors/configurationSelectors';
 import { SPACING } from '../../theme/metrics';
 import { IncomeEntrySheet } from './income/IncomeEntrySheet';
 import { OtherIncomeSheet } from './income/OtherIncomeSheet';
@@ -38,7 +38,7 @@ export function MonthSummary({ balance }: MonthSummaryProps) {
 function SalaryFigure({ balance: { estimatedSalary } }: MonthSummaryProps) {
   const { t, formatMoney } = useLocalization();
   const navigation = useNavigation();
-  const isSalarySetUp = useAppSelector(selectRevisions).length > 0;
+  const isSalarySetUp = useAppSelector(selectHasProfile);
 
   if (!isSalarySetUp) {
     return (

@@ -6,6 +6,7 @@ import { selectCurrentPayMonth, selectToday } from '../../redux/selectors/payMon
 import { BackupPrompt } from './BackupPrompt';
 import { EstimateCard } from './EstimateCard';
 import { MonthFigures } from './MonthFigures';
+import { PreviousMonthPrompt } from './PreviousMonthPrompt';
 import { SetUpSalaryCard } from './SetUpSalaryCard';
 import { TodayCard } from './TodayCard';
 import { UnmarkedDaysPrompt } from './UnmarkedDaysPrompt';
@@ -30,6 +31,7 @@ export function HomeScreen() {
           <TodayCard today={today} payMonth={payMonth} />
           <MonthFigures payMonth={payMonth} expenseTotal={expenseTotal} />
           <UnmarkedDaysPrompt payMonth={payMonth} />
+          <PreviousMonthPrompt />
           <BackupPrompt />
         </>
       ) : (

@@ -42,7 +42,7 @@ export function MonthFigures({ payMonth: { counts, estimate }, expenseTotal }: M
           tone: 'success',
           figure: formatNumber(counts.presentDayCount),
           caption: t('home.daysPresent'),
-          onPress: () => openCalendar(),
+          onPress: openCalendar,
         },
         { icon: Timer1, tone: 'accent', ...overtimeTexts, onPress: openSalary },
         {

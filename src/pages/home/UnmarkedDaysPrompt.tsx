@@ -1,25 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarEdit from 'iconsax-react-nativejs/dist/esm/CalendarEdit';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { listUnmarkedDates } from '../../domain/attendance/listUnmarkedDates';
 import type { PayMonth } from '../../domain/salary/summarizePayMonth';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import { useAppDispatch } from '../../redux/hooks';
+import { changeSelectedMonth } from '../../redux/thunks/viewThunks';
 import { PromptRow } from './PromptRow';
-import { useCurrentMonthLinks } from './useCurrentMonthLinks';
 
 /** Opens the calendar with the unmarked days selected, so that one more tap marks them all. */
-export function UnmarkedDaysPrompt({
-  payMonth: { days, counts, estimate },
-}: {
-  payMonth: PayMonth;
-}) {
-  const { t } = useTranslation();
-  const { openCalendar } = useCurrentMonthLinks();
-  if (counts.unmarkedDayCount === 0) return null;
+export function UnmarkedDaysPrompt({ payMonth }: { payMonth: PayMonth }) {
+  const { t, formatMonthTitle } = useLocalization();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { month, phase, days, estimate } = payMonth;
+  const unmarkedDates = listUnmarkedDates(days);
+  if (unmarkedDates.length === 0) return null;
 
-  function describeEffectOnPay() {
+  function getSubtitle() {
+    if (phase === 'past') return formatMonthTitle(month);
     if (!estimate) return t('home.unmarkedWithoutPay');
     const isFixed = estimate.revision.profile.mode === 'fixed';
     return isFixed ? t('attendance.fixedPayUnchanged') : t('home.unmarkedIsAbsent');
+  }
+
+  function reviewDays() {
+    void dispatch(changeSelectedMonth(month));
+    navigation.navigate('Tabs', { screen: 'Calendar', params: { selectedDates: unmarkedDates } });
   }
 
   return (
@@ -27,10 +34,10 @@ export function UnmarkedDaysPrompt({
       <PromptRow
         icon={CalendarEdit}
         tone="warning"
-        title={t('home.unmarked', { count: counts.unmarkedDayCount })}
-        subtitle={describeEffectOnPay()}
+        title={t('home.unmarked', { count: unmarkedDates.length })}
+        subtitle={getSubtitle()}
         actionLabel={t('home.review')}
-        onPress={() => openCalendar(listUnmarkedDates(days))}
+        onPress={reviewDays}
       />
     </RowGroup>
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { IsoDate } from '../../models/fieldSchemas';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectCurrentMonth } from '../../redux/selectors/payMonthSelectors';
 import { changeSelectedMonth } from '../../redux/thunks/viewThunks';
@@ -10,15 +9,10 @@ export function useCurrentMonthLinks() {
   const dispatch = useAppDispatch();
   const currentMonth = useAppSelector(selectCurrentMonth);
 
-  function openSalary() {
+  function openTab(screen: 'Salary' | 'Calendar') {
     void dispatch(changeSelectedMonth(currentMonth));
-    navigation.navigate('Tabs', { screen: 'Salary' });
+    navigation.navigate('Tabs', { screen });
   }
 
-  function openCalendar(selectedDates?: IsoDate[]) {
-    void dispatch(changeSelectedMonth(currentMonth));
-    navigation.navigate('Tabs', { screen: 'Calendar', params: selectedDates && { selectedDates } });
-  }
-
-  return { openSalary, openCalendar };
+  return { openSalary: () => openTab('Salary'), openCalendar: () => openTab('Calendar') };
 }

@@ -11,6 +11,7 @@ import { listUnmarkedDates } from '../../domain/attendance/listUnmarkedDates';
 import type { PeriodPhase } from '../../domain/dates/payPeriods';
 import type { SalaryEstimate } from '../../domain/salary/summarizePayMonth';
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import type { IsoDate } from '../../models/fieldSchemas';
 
 interface EstimateNoticesProps {
   estimate: SalaryEstimate;
@@ -29,6 +30,13 @@ export function EstimateNotices({
   const { gross, deductionTotal, periodStart, futurePaidLeaveDayCount } = breakdown;
   const unmarkedDates = listUnmarkedDates(days);
   const dependsOnAttendance = input.profile.mode !== 'fixed';
+  const paidDatesBeforeJoining = days
+    .filter((day) => day.isBeforeJoining && day.payableFraction > 0)
+    .map((day) => day.date);
+
+  function selectInCalendar(selectedDates: IsoDate[]) {
+    navigation.navigate('Tabs', { screen: 'Calendar', params: { selectedDates } });
+  }
 
   return (
     <>
@@ -60,12 +68,18 @@ export function EstimateNotices({
             tone="warning"
             title={t('home.unmarked', { count: unmarkedDates.length })}
             subtitle={t('home.unmarkedIsAbsent')}
-            onPress={() =>
-              navigation.navigate('Tabs', {
-                screen: 'Calendar',
-                params: { selectedDates: unmarkedDates },
-              })
-            }
+            onPress={() => selectInCalendar(unmarkedDates)}
+          />
+        </RowGroup>
+      )}
+      {dependsOnAttendance && paidDatesBeforeJoining.length > 0 && (
+        <RowGroup>
+          <ListRow
+            icon={CalendarEdit}
+            tone="warning"
+            title={t('salary.markedBeforeJoining')}
+            subtitle={t('salary.markedBeforeJoiningHint')}
+            onPress={() => selectInCalendar(paidDatesBeforeJoining)}
           />
         </RowGroup>
       )}

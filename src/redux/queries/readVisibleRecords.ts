@@ -15,7 +15,7 @@ export interface VisibleRecords {
   expenseMonth: ExpenseMonthRecords | null;
 }
 
-/** The current month, and the selected month with its neighbours, so that a swipe never waits. */
+/** Home's two months, and the selected month with its neighbours, so that a swipe never waits. */
 async function readVisiblePayMonths(tables: Tables, view: ViewState, payCycleStartDay: number) {
   const currentMonth = getPayMonthOfDate(view.today, payCycleStartDay);
   const selectedMonth = view.selectedMonth ?? currentMonth;
@@ -25,8 +25,9 @@ async function readVisiblePayMonths(tables: Tables, view: ViewState, payCycleSta
     shiftMonth(selectedMonth, 1),
     payCycleStartDay,
   );
-  if (!payMonths.some(({ month }) => month === currentMonth)) {
-    payMonths.push(...(await readPayMonths(tables, currentMonth, currentMonth, payCycleStartDay)));
+  const previousMonth = shiftMonth(currentMonth, -1);
+  if (selectedMonth !== currentMonth && selectedMonth !== previousMonth) {
+    payMonths.push(...(await readPayMonths(tables, previousMonth, currentMonth, payCycleStartDay)));
   }
   return Object.fromEntries(payMonths.map((records) => [records.month, records]));
 }

@@ -12,11 +12,12 @@ export const selectSettings = (state: RootState) => selectConfiguration(state).s
 export const selectFlags = (state: RootState) => selectConfiguration(state).flags;
 export const selectDeviceLocale = (state: RootState) => selectConfiguration(state).deviceLocale;
 export const selectRevisions = (state: RootState) => selectConfiguration(state).revisions;
+export const selectHasProfile = (state: RootState) => selectRevisions(state).length > 0;
 export const selectCategories = (state: RootState) => selectConfiguration(state).categories;
 export const selectReminder = (state: RootState) => selectConfiguration(state).reminder;
 export const selectBackupStatus = (state: RootState) => selectConfiguration(state).backupStatus;
 export const selectLoadError = (state: RootState) => state.records.loadError;
 
 export function selectIsFirstRun(state: RootState): boolean {
-  return !selectFlags(state).setupFinished && selectRevisions(state).length === 0;
+  return !selectFlags(state).setupFinished && !selectHasProfile(state);
 }
