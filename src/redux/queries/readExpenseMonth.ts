@@ -1,10 +1,8 @@
-import { getMonthRange, shiftMonth } from '../../domain/dates/isoMonths';
-import type { PayMonthRecords } from '../../domain/salary/summarizePayMonth';
+import { getMonthRange, listMonths, shiftMonth } from '../../domain/dates/isoMonths';
 import type { Expense } from '../../models/Expense';
 import type { IsoMonth, MinorUnits } from '../../models/fieldSchemas';
 import type { IncomeEntry } from '../../models/IncomeEntry';
 import type { Tables } from '../../services/Repository';
-import { readPayMonths } from './readPayMonths';
 
 const TREND_MONTH_COUNT = 6;
 
@@ -14,7 +12,7 @@ export interface ExpenseMonthRecords {
   expenses: Expense[];
   expenseTotals: Record<IsoMonth, MinorUnits>;
   incomeEntries: IncomeEntry[];
-  payMonths: PayMonthRecords[];
+  trendMonths: IsoMonth[];
   /** Of the expense that was added last, in any month. */
   lastCategoryId: number | null;
 }
@@ -22,7 +20,6 @@ export interface ExpenseMonthRecords {
 export async function readExpenseMonth(
   tables: Tables,
   month: IsoMonth,
-  payCycleStartDay: number,
 ): Promise<ExpenseMonthRecords> {
   const firstMonth = shiftMonth(month, 1 - TREND_MONTH_COUNT);
   const { start, end } = getMonthRange(month);
@@ -34,7 +31,7 @@ export async function readExpenseMonth(
       end,
     }),
     incomeEntries: await tables.income.listBetween(firstMonth, month),
-    payMonths: await readPayMonths(tables, firstMonth, month, payCycleStartDay),
+    trendMonths: listMonths(firstMonth, month),
     lastCategoryId: (await tables.expenses.findLastCreated())?.categoryId ?? null,
   };
 }

@@ -1,4 +1,10 @@
-import { getMonthOfDate, getMonthRange, shiftMonth } from '../../domain/dates/isoMonths';
+import {
+  getMonthOfDate,
+  getMonthRange,
+  listMonths,
+  shiftMonth,
+} from '../../domain/dates/isoMonths';
+import { mergeConsecutiveMonths } from '../../domain/dates/mergeConsecutiveMonths';
 import { getPayMonthOfDate } from '../../domain/dates/payPeriods';
 import type { PayMonthRecords } from '../../domain/salary/summarizePayMonth';
 import type { IsoMonth, MinorUnits } from '../../models/fieldSchemas';
@@ -9,6 +15,7 @@ import { readPayMonths } from './readPayMonths';
 
 /** The records of the months on screen. Their number does not grow with the user's history. */
 export interface VisibleRecords {
+  /** Keys are in chronological order. */
   payMonths: Record<IsoMonth, PayMonthRecords>;
   /** For the calendar month of today. */
   currentExpenseTotal: MinorUnits;
@@ -16,20 +23,14 @@ export interface VisibleRecords {
 }
 
 /** Home's two months, and the selected month with its neighbours, so that a swipe never waits. */
-async function readVisiblePayMonths(tables: Tables, view: ViewState, payCycleStartDay: number) {
+function listTabMonths(view: ViewState, payCycleStartDay: number): IsoMonth[] {
   const currentMonth = getPayMonthOfDate(view.today, payCycleStartDay);
   const selectedMonth = view.selectedMonth ?? currentMonth;
-  const payMonths = await readPayMonths(
-    tables,
-    shiftMonth(selectedMonth, -1),
-    shiftMonth(selectedMonth, 1),
-    payCycleStartDay,
-  );
-  const previousMonth = shiftMonth(currentMonth, -1);
-  if (selectedMonth !== currentMonth && selectedMonth !== previousMonth) {
-    payMonths.push(...(await readPayMonths(tables, previousMonth, currentMonth, payCycleStartDay)));
-  }
-  return Object.fromEntries(payMonths.map((records) => [records.month, records]));
+  return [
+    shiftMonth(currentMonth, -1),
+    currentMonth,
+    ...listMonths(shiftMonth(selectedMonth, -1), shiftMonth(selectedMonth, 1)),
+  ];
 }
 
 export async function readVisibleRecords(
@@ -39,12 +40,18 @@ export async function readVisibleRecords(
 ): Promise<VisibleRecords> {
   const calendarMonth = getMonthOfDate(view.today);
   const expenseTotals = await tables.expenses.sumByMonth(getMonthRange(calendarMonth));
+  const expenseMonth =
+    view.expenseMonth === null ? null : await readExpenseMonth(tables, view.expenseMonth);
+
+  const months = [...listTabMonths(view, payCycleStartDay), ...(expenseMonth?.trendMonths ?? [])];
+  const payMonths: PayMonthRecords[] = [];
+  for (const { firstMonth, lastMonth } of mergeConsecutiveMonths(months)) {
+    payMonths.push(...(await readPayMonths(tables, firstMonth, lastMonth, payCycleStartDay)));
+  }
+
   return {
-    payMonths: await readVisiblePayMonths(tables, view, payCycleStartDay),
+    payMonths: Object.fromEntries(payMonths.map((records) => [records.month, records])),
     currentExpenseTotal: expenseTotals[calendarMonth] ?? 0,
-    expenseMonth:
-      view.expenseMonth === null
-        ? null
-        : await readExpenseMonth(tables, view.expenseMonth, payCycleStartDay),
+    expenseMonth,
   };
 }

@@ -1,11 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getMonthOfDate } from '../../domain/dates/isoMonths';
 import { calculateMonthBalance } from '../../domain/expenses/calculateMonthBalance';
-import { summarizePayMonth } from '../../domain/salary/summarizePayMonth';
 import type { IsoMonth } from '../../models/fieldSchemas';
 import type { RootState } from '../createStore';
 import { selectCategories } from './configurationSelectors';
-import { selectPayContext, selectToday } from './payMonthSelectors';
+import { selectPayContext, selectToday, summarizePayMonthOnce } from './payMonthSelectors';
 
 export function selectCurrentCalendarMonth(state: RootState): IsoMonth {
   return getMonthOfDate(selectToday(state));
@@ -31,16 +30,22 @@ export function selectMonthExpenses(state: RootState) {
 
 /** The six months that end with the expense month. Empty while that month is not loaded. */
 export const selectMonthBalances = createSelector(
-  [selectExpenseMonthRecords, selectPayContext],
-  (records, payContext) => {
-    if (!records) return [];
-    return records.payMonths.map((payMonthRecords) =>
-      calculateMonthBalance(
-        summarizePayMonth(payMonthRecords, payContext),
-        records.incomeEntries,
-        records.expenseTotals[payMonthRecords.month] ?? 0,
-      ),
-    );
+  [
+    selectExpenseMonthRecords,
+    (state: RootState) => state.records.visibleRecords?.payMonths,
+    selectPayContext,
+  ],
+  (records, payMonths, payContext) => {
+    if (!records || !payMonths) return [];
+    return Object.values(payMonths)
+      .filter(({ month }) => records.trendMonths.includes(month))
+      .map((payMonthRecords) =>
+        calculateMonthBalance(
+          summarizePayMonthOnce(payMonthRecords, payContext),
+          records.incomeEntries,
+          records.expenseTotals[payMonthRecords.month] ?? 0,
+        ),
+      );
   },
 );
 

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { getPayMonthOfDate } from '../../domain/dates/payPeriods';
 import { summarizePayMonth, type PayContext } from '../../domain/salary/summarizePayMonth';
 import type { IsoMonth } from '../../models/fieldSchemas';
@@ -22,15 +22,14 @@ export const selectPayContext = createSelector(
   (today, payCycleStartDay, revisions): PayContext => ({ today, payCycleStartDay, revisions }),
 );
 
-function selectPayMonthRecords(state: RootState, month: IsoMonth) {
-  return state.records.visibleRecords?.payMonths[month];
-}
+/** Memoized for as long as the store holds its arguments. */
+export const summarizePayMonthOnce = weakMapMemoize(summarizePayMonth);
 
 /** Null while `month` is not loaded. */
-export const selectPayMonth = createSelector(
-  [selectPayMonthRecords, selectPayContext],
-  (records, context) => (records ? summarizePayMonth(records, context) : null),
-);
+export function selectPayMonth(state: RootState, month: IsoMonth) {
+  const records = state.records.visibleRecords?.payMonths[month];
+  return records ? summarizePayMonthOnce(records, selectPayContext(state)) : null;
+}
 
 export function selectCurrentPayMonth(state: RootState) {
   return selectPayMonth(state, selectCurrentMonth(state));
