@@ -45,6 +45,8 @@ function createPlatformProject(platform, testMatch) {
 module.exports = {
   // The first render in a file transforms React Native when the cache is cold.
   testTimeout: 120_000,
+  // Each screen test file leaves its modules in the worker's heap, so a large worker is restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
