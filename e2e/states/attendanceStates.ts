@@ -23,6 +23,7 @@ const fixedPay = { scenario: 'fixedPay' };
 const payCycle = { scenario: 'payCycle' };
 
 export const attendanceStates = [
+  { name: 'home-before-payday', query: { scenario: 'payCycle', today: '2027-01-27' } },
   { name: 'home', query: demo },
   { name: 'home-first-use', query: empty },
   { name: 'home-no-profile', query: skipped },

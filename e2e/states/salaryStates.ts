@@ -78,4 +78,21 @@ export const salaryStates = [
   },
   { name: 'adjustment-error', query, open: saveAdvance('1.2.3') },
   { name: 'adjustment-write-failed', query: { ...query, fail: 'write' }, open: saveAdvance('500') },
+  {
+    name: 'salary-marked-before-joining',
+    query: { scenario: 'demo' },
+    async open(app) {
+      await app.openTab('Salary');
+      await app.pressButton(app.t('salary.bannerLabel'));
+      await app.pressButton(app.t('estimateGuide.openEmployerRules'));
+      await app.pressButton(app.t('common.notSet'));
+      await app.pressButton(app.t('common.done'));
+      await app.pressButton(app.t('common.save'));
+      await app.page
+        .getByRole('dialog')
+        .getByRole('button', { name: app.t('common.save') })
+        .click();
+      await app.page.getByText(app.t('salary.markedBeforeJoining')).waitFor();
+    },
+  },
 ];
